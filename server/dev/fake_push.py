@@ -1,0 +1,5 @@
+"""A push gateway that records its calls in memory."""
+
+
+class FakePushGateway:
+    pass

@@ -1,0 +1,1 @@
+"""Endpoints under /dev. The `router` of each module is registered automatically."""

@@ -1,0 +1,372 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "commune",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("insee_code", sa.String(), nullable=False),
+        sa.Column(
+            "boundary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_commune")),
+    )
+    op.create_table(
+        "destination",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "airport",
+                "station",
+                name="destination_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_destination")),
+    )
+    op.create_table(
+        "profile",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "rider",
+                "parent",
+                "child",
+                "driver",
+                "operator",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "en", "fr", name="language", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("credit_cents", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column("allows_night_rides", sa.Boolean(), nullable=False),
+        sa.Column("allows_shared_rides", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(role = 'child') = (parent_id IS NOT NULL)", name=op.f("ck_profile_child_has_parent")
+        ),
+        sa.CheckConstraint("credit_cents >= 0", name=op.f("ck_profile_credit_not_negative")),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_profile_email_lower_case")),
+        sa.ForeignKeyConstraint(["parent_id"], ["profile.id"], name=op.f("fk_profile_parent_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profile")),
+        sa.UniqueConstraint("email", name=op.f("uq_profile_email")),
+    )
+    op.create_index(op.f("ix_profile_parent_id"), "profile", ["parent_id"], unique=False)
+    op.create_table(
+        "rate_limit_counter",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("window_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("key", "window_ends_at", name=op.f("pk_rate_limit_counter")),
+    )
+    op.create_table(
+        "service_calendar",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "school",
+                "holiday",
+                name="calendar_period",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("from", sa.Date(), nullable=False),
+        sa.Column("to", sa.Date(), nullable=False),
+        sa.CheckConstraint('"from" <= "to"', name=op.f("ck_service_calendar_dates_ordered")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_calendar")),
+    )
+    op.create_table(
+        "service_type",
+        sa.Column(
+            "code",
+            sa.Enum(
+                "private",
+                "night",
+                "airport",
+                "station",
+                name="service_code",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("base_price_cents", sa.Integer(), nullable=False),
+        sa.Column("per_km_cents", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "base_price_cents >= 0 AND per_km_cents >= 0",
+            name=op.f("ck_service_type_prices_not_negative"),
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_service_type")),
+    )
+    op.create_table(
+        "sign_in_code",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_code")),
+    )
+    op.create_index(op.f("ix_sign_in_code_email"), "sign_in_code", ["email"], unique=False)
+    op.create_table(
+        "audit_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["profile.id"], name=op.f("fk_audit_entry_operator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entry")),
+    )
+    op.create_index(
+        op.f("ix_audit_entry_created_at_id"), "audit_entry", ["created_at", "id"], unique=False
+    )
+    op.create_table(
+        "meeting_point",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("commune_id", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["commune_id"], ["commune.id"], name=op.f("fk_meeting_point_commune_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_point")),
+    )
+    op.create_table(
+        "user_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_user_session_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_session")),
+    )
+    op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
+    op.create_table(
+        "vehicle",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("plate", sa.String(), nullable=False),
+        sa.Column("seats", sa.Integer(), nullable=False),
+        sa.Column("ski_capacity", sa.Integer(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "seats > 0 AND ski_capacity >= 0", name=op.f("ck_vehicle_capacity_valid")
+        ),
+        sa.ForeignKeyConstraint(["driver_id"], ["profile.id"], name=op.f("fk_vehicle_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicle")),
+        sa.UniqueConstraint("driver_id", name=op.f("uq_vehicle_driver_id")),
+        sa.UniqueConstraint("plate", name=op.f("uq_vehicle_plate")),
+    )
+    op.create_table(
+        "trip",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_lat", sa.Float(), nullable=False),
+        sa.Column("start_lng", sa.Float(), nullable=False),
+        sa.Column("end_lat", sa.Float(), nullable=False),
+        sa.Column("end_lng", sa.Float(), nullable=False),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("vehicle_id"), "="),
+            (sa.text("tstzrange(starts_at, ends_at)"), "&&"),
+            where=sa.text("closed_at IS NULL"),
+            using="gist",
+            name="ex_trip_vehicle_overlap",
+        ),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_trip_times_ordered")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicle.id"], name=op.f("fk_trip_vehicle_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trip")),
+    )
+    op.create_table(
+        "ride",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.String(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "assigned",
+                "en_route",
+                "picked_up",
+                "completed",
+                "cancelled",
+                "no_show",
+                name="ride_state",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "service",
+            sa.Enum(
+                "private",
+                "night",
+                "airport",
+                "station",
+                name="service_code",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rider_id", sa.Uuid(), nullable=False),
+        sa.Column("booked_by", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pickup_point_id", sa.Uuid(), nullable=True),
+        sa.Column("pickup_address", sa.String(), nullable=True),
+        sa.Column("pickup_label", sa.String(), nullable=False),
+        sa.Column("pickup_commune", sa.String(), nullable=False),
+        sa.Column("pickup_lat", sa.Float(), nullable=False),
+        sa.Column("pickup_lng", sa.Float(), nullable=False),
+        sa.Column("dropoff_label", sa.String(), nullable=False),
+        sa.Column("dropoff_commune", sa.String(), nullable=False),
+        sa.Column("dropoff_lat", sa.Float(), nullable=False),
+        sa.Column("dropoff_lng", sa.Float(), nullable=False),
+        sa.Column("distance_m", sa.Integer(), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("passengers", sa.Integer(), nullable=False),
+        sa.Column("ski_count", sa.Integer(), nullable=False),
+        sa.Column("bag_count", sa.Integer(), nullable=False),
+        sa.Column("child_seat_count", sa.Integer(), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("transport_number", sa.String(), nullable=True),
+        sa.Column("pickup_code", sa.String(), nullable=True),
+        sa.Column("shared", sa.Boolean(), nullable=False),
+        sa.Column("shared_group_id", sa.Uuid(), nullable=True),
+        sa.Column("base_cents", sa.Integer(), nullable=False),
+        sa.Column("member_discount_cents", sa.Integer(), nullable=False),
+        sa.Column("shared_discount_cents", sa.Integer(), nullable=False),
+        sa.Column("discount_cents", sa.Integer(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.String(), nullable=True),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("trip_id", sa.Uuid(), nullable=True),
+        sa.Column("planned_pickup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("planned_dropoff_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("passengers > 0", name=op.f("ck_ride_has_passengers")),
+        sa.CheckConstraint(
+            "price_cents >= 0 AND discount_cents >= 0", name=op.f("ck_ride_amounts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["booked_by"], ["profile.id"], name=op.f("fk_ride_booked_by")),
+        sa.ForeignKeyConstraint(["driver_id"], ["profile.id"], name=op.f("fk_ride_driver_id")),
+        sa.ForeignKeyConstraint(["parent_id"], ["profile.id"], name=op.f("fk_ride_parent_id")),
+        sa.ForeignKeyConstraint(
+            ["pickup_point_id"], ["meeting_point.id"], name=op.f("fk_ride_pickup_point_id")
+        ),
+        sa.ForeignKeyConstraint(["rider_id"], ["profile.id"], name=op.f("fk_ride_rider_id")),
+        sa.ForeignKeyConstraint(["trip_id"], ["trip.id"], name=op.f("fk_ride_trip_id")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicle.id"], name=op.f("fk_ride_vehicle_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ride")),
+        sa.UniqueConstraint(
+            "booked_by", "idempotency_key", name=op.f("uq_ride_booked_by_idempotency_key")
+        ),
+        sa.UniqueConstraint("reference", name=op.f("uq_ride_reference")),
+    )
+    op.create_index(
+        op.f("ix_ride_rider_id_scheduled_at_id"),
+        "ride",
+        ["rider_id", "scheduled_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ride_scheduled_at_id"), "ride", ["scheduled_at", "id"], unique=False)
+    op.create_index(op.f("ix_ride_trip_id"), "ride", ["trip_id"], unique=False)
+    op.create_table(
+        "ride_event",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "assigned",
+                "en_route",
+                "picked_up",
+                "completed",
+                "cancelled",
+                "no_show",
+                "payment_failed",
+                "accepted",
+                "unassigned",
+                "arrived",
+                "group_formed",
+                "group_dissolved",
+                "fallback_applied",
+                "driver_conflict",
+                name="ride_event_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["profile.id"], name=op.f("fk_ride_event_actor_id")),
+        sa.ForeignKeyConstraint(["ride_id"], ["ride.id"], name=op.f("fk_ride_event_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_event")),
+    )
+    op.create_index(op.f("ix_ride_event_ride_id"), "ride_event", ["ride_id"], unique=False)

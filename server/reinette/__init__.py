@@ -1,0 +1,1 @@
+"""Reinette: on-demand shared transfers in the Briançon valley."""

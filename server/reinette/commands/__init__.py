@@ -1,0 +1,1 @@
+"""Command-line commands. The `commands` of each module are registered automatically."""

@@ -1,0 +1,1 @@
+"""Bundled data. `reinette migrate` calls `load_defaults(session)` of each module."""

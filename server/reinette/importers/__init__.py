@@ -1,0 +1,1 @@
+"""Parsers for the area data files."""

@@ -1,0 +1,1 @@
+"""Periodic, idempotent sweeps. The `JOBS` of each module are scheduled automatically."""

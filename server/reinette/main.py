@@ -1,0 +1,26 @@
+"""The production entry point: `uvicorn --factory reinette.main:create_production_app`."""
+
+from pkgutil import resolve_name
+from typing import Any
+
+from fastapi import FastAPI
+
+from reinette.app import create_app
+from reinette.clock import SystemClock
+from reinette.gateways import Gateways
+from reinette.gateways.smtp import SmtpMailGateway
+from reinette.settings import Settings
+
+
+def load_gateway(factory_path: str | None) -> Any:
+    return resolve_name(factory_path)() if factory_path else None
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    gateways = Gateways(
+        mail=SmtpMailGateway(settings),
+        payments=load_gateway(settings.payment_gateway),
+        push=load_gateway(settings.push_gateway),
+    )
+    return create_app(settings, gateways, SystemClock())

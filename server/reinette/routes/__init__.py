@@ -1,0 +1,1 @@
+"""HTTP and WebSocket endpoints. The `router` of each module is registered automatically."""

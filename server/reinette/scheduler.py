@@ -1,0 +1,41 @@
+"""Scheduling of the sweeps in `reinette.jobs`.
+
+Every worker runs every job, so a job must be idempotent and claim its rows with
+`FOR UPDATE SKIP LOCKED`.
+"""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from reinette import jobs
+from reinette.context import AppContext
+from reinette.discovery import collect_attributes
+
+
+@dataclass(frozen=True)
+class Job:
+    run: Callable[[AppContext], Awaitable[None]]
+    interval_s: int
+
+
+def list_jobs() -> list[Job]:
+    return [job for module_jobs in collect_attributes(jobs, "JOBS") for job in module_jobs]
+
+
+def start_scheduler(context: AppContext) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(
+        timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+    )
+    for job in list_jobs():
+        scheduler.add_job(job.run, "interval", [context], seconds=job.interval_s)
+    scheduler.start()
+    return scheduler
+
+
+async def run_all_jobs(context: AppContext) -> None:
+    """Run each job once, longest interval first, so that delivery jobs see the others' output."""
+    for job in sorted(list_jobs(), key=lambda job: -job.interval_s):
+        await job.run(context)

@@ -1,0 +1,32 @@
+"""Recording of operators' changes."""
+
+from datetime import datetime
+
+from pydantic_core import to_jsonable_python
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from reinette.models.accounts import Profile
+from reinette.models.audit import AuditEntry
+from reinette.services.live_events import publish_live_event
+
+
+def record_audit_entry(
+    session: AsyncSession,
+    operator: Profile,
+    action: str,
+    subject: str,
+    now: datetime,
+    /,
+    **details: object,
+) -> None:
+    """Log a change in the transaction that makes it, and tell the other operators' consoles."""
+    session.add(
+        AuditEntry(
+            operator_id=operator.id,
+            action=action,
+            subject=subject,
+            details=to_jsonable_python(details),
+            created_at=now,
+        )
+    )
+    publish_live_event(session, {"type": "audit_changed", "action": action}, to_operators=True)
