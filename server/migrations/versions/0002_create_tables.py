@@ -204,6 +204,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("plate", name=op.f("uq_vehicle_plate")),
     )
     op.create_table(
+        "latest_vehicle_position",
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("heading", sa.Integer(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicle.id"], name=op.f("fk_latest_vehicle_position_vehicle_id")
+        ),
+        sa.PrimaryKeyConstraint("vehicle_id", name=op.f("pk_latest_vehicle_position")),
+    )
+    op.create_table(
         "trip",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -225,6 +237,25 @@ def upgrade() -> None:
         sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_trip_times_ordered")),
         sa.ForeignKeyConstraint(["vehicle_id"], ["vehicle.id"], name=op.f("fk_trip_vehicle_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trip")),
+    )
+    op.create_table(
+        "vehicle_position",
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("heading", sa.Integer(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicle.id"], name=op.f("fk_vehicle_position_vehicle_id")
+        ),
+        sa.PrimaryKeyConstraint("vehicle_id", "recorded_at", name=op.f("pk_vehicle_position")),
+    )
+    op.create_index(
+        op.f("ix_vehicle_position_recorded_at"),
+        "vehicle_position",
+        ["recorded_at"],
+        unique=False,
+        postgresql_using="brin",
     )
     op.create_table(
         "ride",
@@ -332,6 +363,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ride_scheduled_at_id"), "ride", ["scheduled_at", "id"], unique=False)
     op.create_index(op.f("ix_ride_trip_id"), "ride", ["trip_id"], unique=False)
+    op.create_table(
+        "driver_action",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "accept",
+                "decline",
+                "start",
+                "arrive",
+                "pick_up",
+                "drop_off",
+                "no_show",
+                name="driver_action_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "applied",
+                "conflict",
+                name="driver_action_outcome",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["profile.id"], name=op.f("fk_driver_action_driver_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["ride.id"], name=op.f("fk_driver_action_ride_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driver_action")),
+    )
+    op.create_index(
+        op.f("ix_driver_action_received_at"),
+        "driver_action",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("outcome = 'conflict'"),
+    )
+    op.create_index(op.f("ix_driver_action_ride_id"), "driver_action", ["ride_id"], unique=False)
     op.create_table(
         "ride_event",
         sa.Column("id", sa.BigInteger(), nullable=False),
