@@ -216,6 +216,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("vehicle_id", name=op.f("pk_latest_vehicle_position")),
     )
     op.create_table(
+        "saved_location",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("commune", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("meeting_point_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_point_id"],
+            ["meeting_point.id"],
+            name=op.f("fk_saved_location_meeting_point_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_saved_location_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_location")),
+        sa.UniqueConstraint("user_id", "name", name=op.f("uq_saved_location_user_id_name")),
+    )
+    op.create_table(
         "trip",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
@@ -304,6 +327,7 @@ def upgrade() -> None:
         sa.Column("pickup_commune", sa.String(), nullable=False),
         sa.Column("pickup_lat", sa.Float(), nullable=False),
         sa.Column("pickup_lng", sa.Float(), nullable=False),
+        sa.Column("dropoff_point_id", sa.Uuid(), nullable=True),
         sa.Column("dropoff_label", sa.String(), nullable=False),
         sa.Column("dropoff_commune", sa.String(), nullable=False),
         sa.Column("dropoff_lat", sa.Float(), nullable=False),
@@ -320,6 +344,8 @@ def upgrade() -> None:
         sa.Column("pickup_code", sa.String(), nullable=True),
         sa.Column("shared", sa.Boolean(), nullable=False),
         sa.Column("shared_group_id", sa.Uuid(), nullable=True),
+        sa.Column("fallback_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invitation_token", sa.String(), nullable=True),
         sa.Column("base_cents", sa.Integer(), nullable=False),
         sa.Column("member_discount_cents", sa.Integer(), nullable=False),
         sa.Column("shared_discount_cents", sa.Integer(), nullable=False),
@@ -327,6 +353,19 @@ def upgrade() -> None:
         sa.Column("price_cents", sa.Integer(), nullable=False),
         sa.Column("fee_cents", sa.Integer(), nullable=False),
         sa.Column("payment_id", sa.String(), nullable=True),
+        sa.Column(
+            "payment_status",
+            sa.Enum(
+                "pending",
+                "declined",
+                "paid",
+                name="ride_payment_status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("trip_id", sa.Uuid(), nullable=True),
         sa.Column("planned_pickup_at", sa.DateTime(timezone=True), nullable=False),
@@ -342,6 +381,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["booked_by"], ["profile.id"], name=op.f("fk_ride_booked_by")),
         sa.ForeignKeyConstraint(["driver_id"], ["profile.id"], name=op.f("fk_ride_driver_id")),
+        sa.ForeignKeyConstraint(
+            ["dropoff_point_id"], ["meeting_point.id"], name=op.f("fk_ride_dropoff_point_id")
+        ),
         sa.ForeignKeyConstraint(["parent_id"], ["profile.id"], name=op.f("fk_ride_parent_id")),
         sa.ForeignKeyConstraint(
             ["pickup_point_id"], ["meeting_point.id"], name=op.f("fk_ride_pickup_point_id")
@@ -354,6 +396,37 @@ def upgrade() -> None:
             "booked_by", "idempotency_key", name=op.f("uq_ride_booked_by_idempotency_key")
         ),
         sa.UniqueConstraint("reference", name=op.f("uq_ride_reference")),
+    )
+    op.create_index(
+        op.f("ix_ride_driver_id_ended_at"), "ride", ["driver_id", "ended_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ride_invitation_token"),
+        "ride",
+        ["invitation_token"],
+        unique=True,
+        postgresql_where=sa.text("invitation_token IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_ride_open_by_rider",
+        "ride",
+        ["rider_id", "scheduled_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "ix_ride_open_shared",
+        "ride",
+        ["scheduled_at"],
+        unique=False,
+        postgresql_where=sa.text("shared AND ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_ride_payment_due_at"),
+        "ride",
+        ["payment_due_at"],
+        unique=False,
+        postgresql_where=sa.text("payment_due_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_ride_rider_id_scheduled_at_id"),

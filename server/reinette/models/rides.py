@@ -4,12 +4,19 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from reinette.models.base import Table, create_enum_type
 from reinette.models.tariffs import ServiceCode
 from reinette.rules.ride_states import RideState
+
+
+class RidePaymentStatus(StrEnum):
+    # The gateway has not answered yet.
+    PENDING = "pending"
+    DECLINED = "declined"
+    PAID = "paid"
 
 
 class Ride(Table, table=True):
@@ -18,6 +25,27 @@ class Ride(Table, table=True):
         UniqueConstraint("booked_by", "idempotency_key"),
         Index(None, "rider_id", "scheduled_at", "id"),
         Index(None, "scheduled_at", "id"),
+        Index(None, "driver_id", "ended_at"),
+        # The partial indexes keep sweeps and matching independent of the size of the history.
+        Index(
+            "ix_ride_open_by_rider",
+            "rider_id",
+            "scheduled_at",
+            "id",
+            postgresql_where=text("ended_at IS NULL"),
+        ),
+        Index(
+            "ix_ride_open_shared",
+            "scheduled_at",
+            postgresql_where=text("shared AND ended_at IS NULL"),
+        ),
+        Index(None, "payment_due_at", postgresql_where=text("payment_due_at IS NOT NULL")),
+        Index(
+            None,
+            "invitation_token",
+            unique=True,
+            postgresql_where=text("invitation_token IS NOT NULL"),
+        ),
         CheckConstraint("passengers > 0", name="has_passengers"),
         CheckConstraint("price_cents >= 0 AND discount_cents >= 0", name="amounts_not_negative"),
     )
@@ -39,6 +67,7 @@ class Ride(Table, table=True):
     pickup_commune: str
     pickup_lat: float
     pickup_lng: float
+    dropoff_point_id: UUID | None = Field(default=None, foreign_key="meeting_point.id")
     dropoff_label: str
     dropoff_commune: str
     dropoff_lat: float
@@ -57,8 +86,13 @@ class Ride(Table, table=True):
     # Children only: the four digits that the driver says at pickup.
     pickup_code: str | None = None
 
+    # Becomes false when the fallback applies.
     shared: bool = False
+    # Set while the ride has the shared discount.
     shared_group_id: UUID | None = None
+    # When the rider agreed to pay the private price if no group forms.
+    fallback_accepted_at: datetime | None = None
+    invitation_token: str | None = None
 
     # price_cents = base_cents - discount_cents, the sum of the member and shared discounts.
     base_cents: int
@@ -69,6 +103,10 @@ class Ride(Table, table=True):
     # Charged instead of price_cents when the ride is cancelled or a no-show.
     fee_cents: int = 0
     payment_id: str | None = None
+    payment_status: RidePaymentStatus = Field(
+        default=RidePaymentStatus.PAID, sa_type=create_enum_type(RidePaymentStatus)
+    )
+    # Set only while the ride is `requested`.
     payment_due_at: datetime | None = None
 
     # The reservation. The stop times are those of the trip's plan.
