@@ -40,6 +40,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_destination")),
     )
     op.create_table(
+        "dispatch_settings",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("is_auto_assign_enabled", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_dispatch_settings_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dispatch_settings")),
+    )
+    op.create_table(
         "profile",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -195,6 +202,16 @@ def upgrade() -> None:
         sa.Column("ski_capacity", sa.Integer(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=True),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("base_lat", sa.Float(), nullable=False),
+        sa.Column("base_lng", sa.Float(), nullable=False),
+        sa.Column(
+            "service_hours",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("last_stop_lat", sa.Float(), nullable=True),
+        sa.Column("last_stop_lng", sa.Float(), nullable=True),
+        sa.Column("last_stop_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "seats > 0 AND ski_capacity >= 0", name=op.f("ck_vehicle_capacity_valid")
         ),
@@ -248,18 +265,39 @@ def upgrade() -> None:
         sa.Column("start_lng", sa.Float(), nullable=False),
         sa.Column("end_lat", sa.Float(), nullable=False),
         sa.Column("end_lng", sa.Float(), nullable=False),
+        sa.Column("passengers", sa.Integer(), nullable=False),
+        sa.Column("ski_count", sa.Integer(), nullable=False),
         sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "declined_vehicle_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("vehicle_id"), "="),
             (sa.text("tstzrange(starts_at, ends_at)"), "&&"),
             where=sa.text("closed_at IS NULL"),
+            deferrable="True",
+            initially="DEFERRED",
             using="gist",
             name="ex_trip_vehicle_overlap",
         ),
         sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_trip_times_ordered")),
         sa.ForeignKeyConstraint(["vehicle_id"], ["vehicle.id"], name=op.f("fk_trip_vehicle_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trip")),
+    )
+    op.create_index(
+        op.f("ix_trip_starts_at"),
+        "trip",
+        ["starts_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_trip_vehicle_id_starts_at"),
+        "trip",
+        ["vehicle_id", "starts_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_table(
         "vehicle_position",
@@ -279,6 +317,25 @@ def upgrade() -> None:
         ["recorded_at"],
         unique=False,
         postgresql_using="brin",
+    )
+    op.create_table(
+        "vehicle_time_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_vehicle_time_off_times_ordered")),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicle.id"], name=op.f("fk_vehicle_time_off_vehicle_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicle_time_off")),
+    )
+    op.create_index(
+        op.f("ix_vehicle_time_off_vehicle_id_ends_at"),
+        "vehicle_time_off",
+        ["vehicle_id", "ends_at"],
+        unique=False,
     )
     op.create_table(
         "ride",
