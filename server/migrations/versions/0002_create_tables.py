@@ -14,30 +14,13 @@ def upgrade() -> None:
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("insee_code", sa.String(), nullable=False),
+        sa.Column("postcode", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
         sa.Column(
             "boundary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_commune")),
-    )
-    op.create_table(
-        "destination",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "airport",
-                "station",
-                name="destination_kind",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("name", sa.String(), nullable=False),
-        sa.Column("lat", sa.Float(), nullable=False),
-        sa.Column("lng", sa.Float(), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_destination")),
     )
     op.create_table(
         "dispatch_settings",
@@ -100,6 +83,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", "window_ends_at", name=op.f("pk_rate_limit_counter")),
     )
     op.create_table(
+        "road",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "road_class",
+            sa.Enum(
+                "major",
+                "minor",
+                "service",
+                name="road_class",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_one_way", sa.Boolean(), nullable=False),
+        sa.Column("speed_kmh", sa.Integer(), nullable=False),
+        sa.Column("length_m", sa.Float(), nullable=False),
+        sa.Column("geometry", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_road")),
+    )
+    op.create_table(
         "service_calendar",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column(
@@ -155,6 +160,72 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_code_email"), "sign_in_code", ["email"], unique=False)
     op.create_table(
+        "address",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=True),
+        sa.Column("suffix", sa.String(), nullable=False),
+        sa.Column("street", sa.String(), nullable=False),
+        sa.Column("hamlet", sa.String(), nullable=False),
+        sa.Column("commune_id", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(["commune_id"], ["commune.id"], name=op.f("fk_address_commune_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_address")),
+    )
+    op.create_table(
+        "area_import",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "communes",
+                "addresses",
+                "osm",
+                "meeting-points",
+                name="import_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "running",
+                "completed",
+                "failed",
+                name="import_state",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress_pct", sa.Integer(), nullable=False),
+        sa.Column(
+            "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "error_messages",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("operator_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["profile.id"], name=op.f("fk_area_import_operator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_area_import")),
+    )
+    op.create_index(
+        op.f("ix_area_import_created_at_id"), "area_import", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_area_import_kind_created_at"), "area_import", ["kind", "created_at"], unique=False
+    )
+    op.create_table(
         "audit_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("operator_id", sa.Uuid(), nullable=False),
@@ -171,6 +242,30 @@ def upgrade() -> None:
         op.f("ix_audit_entry_created_at_id"), "audit_entry", ["created_at", "id"], unique=False
     )
     op.create_table(
+        "landmark",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "lift",
+                "lodging",
+                name="landmark_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("commune_id", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["commune_id"], ["commune.id"], name=op.f("fk_landmark_commune_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_landmark")),
+    )
+    op.create_table(
         "meeting_point",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
@@ -178,6 +273,10 @@ def upgrade() -> None:
         sa.Column("lng", sa.Float(), nullable=False),
         sa.Column("commune_id", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("imported_name", sa.String(), nullable=True),
+        sa.Column("imported_lat", sa.Float(), nullable=True),
+        sa.Column("imported_lng", sa.Float(), nullable=True),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["commune_id"], ["commune.id"], name=op.f("fk_meeting_point_commune_id")
         ),
@@ -219,6 +318,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicle")),
         sa.UniqueConstraint("driver_id", name=op.f("uq_vehicle_driver_id")),
         sa.UniqueConstraint("plate", name=op.f("uq_vehicle_plate")),
+    )
+    op.create_table(
+        "destination",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "airport",
+                "station",
+                name="destination_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("exit_point_id", sa.Uuid(), nullable=False),
+        sa.Column("exit_distance_m", sa.Integer(), nullable=False),
+        sa.Column("exit_duration_s", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "exit_distance_m > 0 AND exit_duration_s > 0",
+            name=op.f("ck_destination_positive_exit_leg"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["exit_point_id"], ["meeting_point.id"], name=op.f("fk_destination_exit_point_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_destination")),
     )
     op.create_table(
         "latest_vehicle_position",
