@@ -23,11 +23,48 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_commune")),
     )
     op.create_table(
+        "company",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("siret", sa.String(), nullable=False),
+        sa.Column("vat_number", sa.String(), nullable=False),
+        sa.Column("vat_rate_bp", sa.Integer(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_company_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company")),
+    )
+    op.create_table(
         "dispatch_settings",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("is_auto_assign_enabled", sa.Boolean(), nullable=False),
         sa.CheckConstraint("id = 1", name=op.f("ck_dispatch_settings_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_dispatch_settings")),
+    )
+    op.create_table(
+        "plan",
+        sa.Column(
+            "code",
+            sa.Enum(
+                "month",
+                "season",
+                name="plan_code",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("discount_pct", sa.Integer(), nullable=False),
+        sa.Column("is_on_sale", sa.Boolean(), nullable=False),
+        sa.Column("starts", sa.Date(), nullable=True),
+        sa.Column("ends", sa.Date(), nullable=True),
+        sa.CheckConstraint(
+            "code = 'month' OR (starts <= ends) IS TRUE", name=op.f("ck_plan_season_has_dates")
+        ),
+        sa.CheckConstraint("discount_pct BETWEEN 1 AND 30", name=op.f("ck_plan_discount_in_range")),
+        sa.CheckConstraint("price_cents > 0", name=op.f("ck_plan_price_positive")),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_plan")),
     )
     op.create_table(
         "profile",
@@ -81,6 +118,12 @@ def upgrade() -> None:
         sa.Column("window_ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("key", "window_ends_at", name=op.f("pk_rate_limit_counter")),
+    )
+    op.create_table(
+        "receipt_counter",
+        sa.Column("year", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("year", name=op.f("pk_receipt_counter")),
     )
     op.create_table(
         "road",
@@ -281,6 +324,16 @@ def upgrade() -> None:
             ["commune_id"], ["commune.id"], name=op.f("fk_meeting_point_commune_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_point")),
+    )
+    op.create_table(
+        "saved_card",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_pm_id", sa.String(), nullable=False),
+        sa.Column("brand", sa.String(), nullable=False),
+        sa.Column("last4", sa.String(), nullable=False),
+        sa.Column("exp", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_saved_card_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_saved_card")),
     )
     op.create_table(
         "user_session",
@@ -674,6 +727,141 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_driver_action_ride_id"), "driver_action", ["ride_id"], unique=False)
     op.create_table(
+        "payment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "ride",
+                "topup",
+                "plan",
+                name="payment_purpose",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("beneficiary_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "plan",
+            sa.Enum(
+                "month",
+                "season",
+                name="plan_code",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("awaits_membership", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "card",
+                "credit",
+                name="payment_source",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "declined",
+                "authorized",
+                "captured",
+                "voided",
+                name="payment_state",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("captured_cents", sa.Integer(), nullable=False),
+        sa.Column("refunded_cents", sa.Integer(), nullable=False),
+        sa.Column("card_token", sa.String(), nullable=True),
+        sa.Column("should_capture", sa.Boolean(), nullable=False),
+        sa.Column("should_save_card", sa.Boolean(), nullable=False),
+        sa.Column("card_brand", sa.String(), nullable=True),
+        sa.Column("card_last4", sa.String(), nullable=True),
+        sa.Column("reconcile_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_abandoned", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(purpose = 'plan') = (plan IS NOT NULL)", name=op.f("ck_payment_plan_has_plan_code")
+        ),
+        sa.CheckConstraint(
+            "(purpose = 'ride') = (ride_id IS NOT NULL)", name=op.f("ck_payment_ride_has_ride_id")
+        ),
+        sa.CheckConstraint(
+            "(state = 'pending') = (reconcile_at IS NOT NULL)",
+            name=op.f("ck_payment_pending_has_deadline"),
+        ),
+        sa.CheckConstraint(
+            "0 <= refunded_cents AND refunded_cents <= captured_cents AND captured_cents <= amount_cents",
+            name=op.f("ck_payment_amounts_in_order"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["beneficiary_id"], ["profile.id"], name=op.f("fk_payment_beneficiary_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["ride.id"], name=op.f("fk_payment_ride_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_payment_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment")),
+        sa.UniqueConstraint(
+            "ride_id", "idempotency_key", name=op.f("uq_payment_ride_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payment_beneficiary_id"),
+        "payment",
+        ["beneficiary_id"],
+        unique=True,
+        postgresql_where=sa.text("awaits_membership"),
+    )
+    op.create_index(op.f("ix_payment_created_at_id"), "payment", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_payment_purpose_created_at_id"),
+        "payment",
+        ["purpose", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_reconcile_at"),
+        "payment",
+        ["reconcile_at"],
+        unique=False,
+        postgresql_where=sa.text("reconcile_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payment_state_created_at_id"),
+        "payment",
+        ["state", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_user_id_created_at_id"),
+        "payment",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_user_id_idempotency_key"),
+        "payment",
+        ["user_id", "idempotency_key"],
+        unique=True,
+        postgresql_where=sa.text("ride_id IS NULL"),
+    )
+    op.create_table(
         "ride_event",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("ride_id", sa.Uuid(), nullable=False),
@@ -711,3 +899,210 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_event")),
     )
     op.create_index(op.f("ix_ride_event_ride_id"), "ride_event", ["ride_id"], unique=False)
+    op.create_table(
+        "credit_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "topup",
+                "topup_refund",
+                "ride",
+                "plan",
+                "refund",
+                "adjustment",
+                "transfer",
+                name="credit_entry_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.String(), nullable=True),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.CheckConstraint("amount_cents <> 0", name=op.f("ck_credit_entry_amount_not_zero")),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["profile.id"], name=op.f("fk_credit_entry_operator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payment.id"], name=op.f("fk_credit_entry_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_credit_entry_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_entry")),
+        sa.UniqueConstraint(
+            "operator_id",
+            "idempotency_key",
+            name=op.f("uq_credit_entry_operator_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_credit_entry_payment_id"), "credit_entry", ["payment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_credit_entry_user_id_created_at_id"),
+        "credit_entry",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "credit_top_up",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["profile.id"], name=op.f("fk_credit_top_up_child_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["profile.id"], name=op.f("fk_credit_top_up_parent_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payment.id"], name=op.f("fk_credit_top_up_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_top_up")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_credit_top_up_payment_id")),
+    )
+    op.create_table(
+        "membership",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum(
+                "month",
+                "season",
+                name="plan_code",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts", sa.Date(), nullable=False),
+        sa.Column("ends", sa.Date(), nullable=False),
+        sa.Column("discount_pct", sa.Integer(), nullable=False),
+        sa.Column(
+            "gift_status",
+            sa.Enum(
+                "pending",
+                "sent",
+                name="gift_status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("user_id"), "="),
+            (sa.text("daterange(starts, ends, '[]')"), "&&"),
+            where=sa.text("revoked_at IS NULL"),
+            using="gist",
+            name="ex_membership_one_plan_at_a_time",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payment.id"], name=op.f("fk_membership_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_membership_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_membership")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_membership_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_membership_created_at_id"), "membership", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_membership_gift_status_created_at_id"),
+        "membership",
+        ["gift_status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_membership_user_id"),
+        "membership",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("gift_status IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_membership_user_id_ends"), "membership", ["user_id", "ends"], unique=False
+    )
+    op.create_table(
+        "payment_operation",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "capture",
+                "void",
+                "refund",
+                name="operation_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payment.id"], name=op.f("fk_payment_operation_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_operation")),
+    )
+    op.create_index(
+        op.f("ix_payment_operation_payment_id"), "payment_operation", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "receipt",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.String(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("vat_cents", sa.Integer(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["payment_id"], ["payment.id"], name=op.f("fk_receipt_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipt")),
+        sa.UniqueConstraint("number", name=op.f("uq_receipt_number")),
+    )
+    op.create_index(op.f("ix_receipt_payment_id"), "receipt", ["payment_id"], unique=False)
+    op.create_index(
+        "uq_receipt_payment_id",
+        "receipt",
+        ["payment_id"],
+        unique=True,
+        postgresql_where=sa.text("total_cents > 0"),
+    )
+    op.create_table(
+        "refund",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_refund_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["profile.id"], name=op.f("fk_refund_operator_id")
+        ),
+        sa.ForeignKeyConstraint(["payment_id"], ["payment.id"], name=op.f("fk_refund_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refund")),
+        sa.UniqueConstraint(
+            "payment_id", "idempotency_key", name=op.f("uq_refund_payment_id_idempotency_key")
+        ),
+    )

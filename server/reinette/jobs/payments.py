@@ -1,0 +1,6 @@
+"""Completion of payments that a request left unfinished."""
+
+from reinette.scheduler import Job
+from reinette.services.payment_reconciliation import reconcile_payments, send_payment_operations
+
+JOBS = [Job(reconcile_payments, interval_s=15), Job(send_payment_operations, interval_s=3)]
