@@ -326,6 +326,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_point")),
     )
     op.create_table(
+        "pairing_code",
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["profile.id"], name=op.f("fk_pairing_code_child_id")
+        ),
+        sa.PrimaryKeyConstraint("child_id", name=op.f("pk_pairing_code")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_pairing_code_code_hash")),
+    )
+    op.create_table(
         "saved_card",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("provider_pm_id", sa.String(), nullable=False),
@@ -415,6 +426,31 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("vehicle_id", name=op.f("pk_latest_vehicle_position")),
     )
+    op.create_table(
+        "push_token",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum(
+                "android",
+                "ios",
+                name="device_platform",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_session.id"],
+            name=op.f("fk_push_token_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_token")),
+    )
+    op.create_index(op.f("ix_push_token_session_id"), "push_token", ["session_id"], unique=False)
     op.create_table(
         "saved_location",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -727,6 +763,73 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_driver_action_ride_id"), "driver_action", ["ride_id"], unique=False)
     op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "ride_booked",
+                "ride_assigned",
+                "driver_arrived",
+                "group_formed",
+                "group_dissolved",
+                "fallback_applied",
+                "payment_failed",
+                "ride_expired",
+                "ride_cancelled",
+                "ride_no_show",
+                "child_booked",
+                "child_picked_up",
+                "child_arrived",
+                "child_cancelled",
+                "child_no_show",
+                "child_credit_low",
+                "trip_assigned",
+                "trip_unassigned",
+                "trip_cancelled",
+                "support_replied",
+                name="notification_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("child_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["profile.id"], name=op.f("fk_notification_child_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["ride.id"], name=op.f("fk_notification_ride_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_notification_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(
+        "ix_notification_unread",
+        "notification",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notification_user_id_created_at_id"),
+        "notification",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_notification_arrival",
+        "notification",
+        ["ride_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'child_arrived'"),
+    )
+    op.create_table(
         "payment",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -900,6 +1003,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ride_event_ride_id"), "ride_event", ["ride_id"], unique=False)
     op.create_table(
+        "support_message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_user_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "from_role",
+            sa.Enum(
+                "rider",
+                "parent",
+                "child",
+                "driver",
+                "operator",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["profile.id"], name=op.f("fk_support_message_author_id")
+        ),
+        sa.ForeignKeyConstraint(["ride_id"], ["ride.id"], name=op.f("fk_support_message_ride_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_user_id"], ["profile.id"], name=op.f("fk_support_message_thread_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_message")),
+    )
+    op.create_index(
+        op.f("ix_support_message_thread_user_id_sent_at_id"),
+        "support_message",
+        ["thread_user_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "credit_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1038,6 +1179,34 @@ def upgrade() -> None:
         op.f("ix_membership_user_id_ends"), "membership", ["user_id", "ends"], unique=False
     )
     op.create_table(
+        "outbox_entry",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "push", "mail", name="channel", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notification.id"],
+            name=op.f("fk_outbox_entry_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notification_id", "channel", name=op.f("pk_outbox_entry")),
+    )
+    op.create_index(
+        op.f("ix_outbox_entry_next_attempt_at"),
+        "outbox_entry",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_table(
         "payment_operation",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("idempotency_key", sa.Uuid(), nullable=False),
@@ -1105,4 +1274,34 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "payment_id", "idempotency_key", name=op.f("uq_refund_payment_id_idempotency_key")
         ),
+    )
+    op.create_table(
+        "support_thread",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unanswered_since", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["last_message_id"],
+            ["support_message.id"],
+            name=op.f("fk_support_thread_last_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_support_thread_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_support_thread")),
+    )
+    op.create_index(
+        op.f("ix_support_thread_last_message_at_user_id"),
+        "support_thread",
+        ["last_message_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_thread_unanswered_since_user_id"),
+        "support_thread",
+        ["unanswered_since", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("unanswered_since IS NOT NULL"),
     )

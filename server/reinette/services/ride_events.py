@@ -9,6 +9,7 @@ from reinette.errors.ride_states import InvalidTransitionError
 from reinette.models.rides import Ride, RideEvent, RideEventKind
 from reinette.rules.ride_states import OPEN_STATES, RideState, is_transition_allowed
 from reinette.services.live_events import publish_live_event
+from reinette.services.ride_notifications import notify_ride_event
 
 
 async def transition_ride(
@@ -45,15 +46,20 @@ async def record_ride_event(
     occurred_at: datetime,
     reason: str | None = None,
 ) -> None:
-    """Append to the timeline of `ride`, and tell everyone who follows it."""
-    session.add(
-        RideEvent(
-            ride_id=ride.id, kind=kind, actor_id=actor_id, reason=reason, occurred_at=occurred_at
-        )
+    """Append to the timeline of `ride`, and tell everyone who follows it.
+
+    Notifications quote the price, times, driver and vehicle of `ride`, so update those first.
+    """
+    event = RideEvent(
+        ride_id=ride.id, kind=kind, actor_id=actor_id, reason=reason, occurred_at=occurred_at
     )
+    session.add(event)
     publish_live_event(
         session,
         {"type": "rides_changed", "ride_id": ride.id},
         user_ids=[ride.rider_id, ride.parent_id, ride.driver_id],
         to_operators=True,
     )
+    if ride.parent_id:
+        publish_live_event(session, {"type": "family_changed"}, user_ids=[ride.parent_id])
+    await notify_ride_event(session, ride, event)
