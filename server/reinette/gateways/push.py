@@ -43,6 +43,7 @@ class PushGateway(Protocol):
     ) -> set[DeviceToken]:
         """Send a notification to `tokens`, or raise `PushDeliveryError`.
 
-        Return the tokens that the provider reports as permanently invalid. `data` must reach the
-        app unchanged. A retry repeats `data["notification_id"]`, which suits a collapse key.
+        Return the tokens that the provider reports as permanently invalid. The app reads `data`
+        from the FCM `data` map, and from the top-level `body` key of an APNs payload. A retry
+        repeats `data["notification_id"]`, which suits a collapse key.
         """

@@ -14,7 +14,7 @@ from reinette.schemas.family import (
     PairingCodeResponse,
     PairRequest,
 )
-from reinette.services import children, pairing
+from reinette.services import child_removal, children, pairing
 
 router = APIRouter(tags=["family"])
 
@@ -39,6 +39,11 @@ async def update_child(
     context: Context, user: AdultCustomer, child_id: UUID, body: ChildUpdate
 ) -> ChildResponse:
     return await children.update_child(context, user, child_id, body)
+
+
+@router.delete("/family/children/{child_id}", status_code=HTTPStatus.NO_CONTENT)
+async def remove_child(context: Context, user: AdultCustomer, child_id: UUID) -> None:
+    await child_removal.remove_child(context, user, child_id)
 
 
 @router.post("/family/children/{child_id}/pairing-code", status_code=HTTPStatus.CREATED)

@@ -1,0 +1,36 @@
+"""Removal of a child from a family."""
+
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from reinette.context import AppContext
+from reinette.errors.family import ChildHasOpenRidesError
+from reinette.models.accounts import Profile, Role
+from reinette.models.rides import Ride
+from reinette.rules.ride_states import OPEN_STATES
+from reinette.services.children import get_own_child, list_own_children
+from reinette.services.credit import lock_profiles, transfer_credit
+from reinette.services.pairing import revoke_child_access
+
+
+async def remove_child(context: AppContext, user: Profile, child_id: UUID) -> None:
+    """Close the child's account and move its credit to the parent."""
+    now = context.clock.now()
+    async with context.database.begin() as session:
+        child = await get_own_child(session, user, child_id)
+        # A booking locks the child to debit it, so none can commit after this check.
+        parent = (await lock_profiles(session, user.id, child.id))[user.id]
+        if await has_open_ride(session, child.id):
+            raise ChildHasOpenRidesError(name=child.name)
+        await transfer_credit(session, child.id, parent.id, now)
+        await revoke_child_access(session, child)
+        child.sqlmodel_update({"phone": None, "is_active": False, "deleted_at": now})
+        if not await list_own_children(session, parent.id):
+            parent.role = Role.RIDER
+
+
+async def has_open_ride(session: AsyncSession, rider_id: UUID) -> bool:
+    statement = select(Ride.id).where(Ride.rider_id == rider_id, col(Ride.state).in_(OPEN_STATES))
+    return (await session.exec(statement.limit(1))).first() is not None
