@@ -9,6 +9,7 @@ from uuid import UUID
 from reinette.gateways.push import DeviceToken, PushDeliveryError
 
 PushMode = Literal["deliver", "fail", "hang"]
+INVALID_TOKEN_VALUE = "invalid-token"
 
 
 @dataclass(frozen=True)
@@ -24,7 +25,6 @@ class FakePushGateway:
     def __init__(self) -> None:
         self.mode: PushMode = "deliver"
         self.registered_tokens: set[DeviceToken] = set()
-        self.invalid_tokens: set[DeviceToken] = set()
         self.sent: list[SentPush] = []
 
     async def register(self, token: DeviceToken) -> None:
@@ -41,9 +41,10 @@ class FakePushGateway:
         data: Mapping[str, str],
     ) -> set[DeviceToken]:
         await self._apply_mode()
-        if valid_tokens := [token for token in tokens if token not in self.invalid_tokens]:
+        invalid_tokens = {token for token in tokens if token.value == INVALID_TOKEN_VALUE}
+        if valid_tokens := [token for token in tokens if token not in invalid_tokens]:
             self.sent.append(SentPush(user_id, title, body, valid_tokens, dict(data)))
-        return self.invalid_tokens.intersection(tokens)
+        return invalid_tokens
 
     async def _apply_mode(self) -> None:
         if self.mode == "fail":

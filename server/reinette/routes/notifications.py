@@ -41,3 +41,8 @@ async def register_push_token(
     context: Context, identity: CurrentIdentity, body: PushTokenUpdate
 ) -> None:
     await push.register_push_token(context, identity, DeviceToken(body.platform, body.token))
+
+
+@router.delete("/me/push-token", status_code=HTTPStatus.NO_CONTENT)
+async def unregister_push_token(context: Context, identity: CurrentIdentity) -> None:
+    await push.unregister_push_token(context, identity.session_id)

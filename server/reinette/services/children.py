@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -147,7 +148,7 @@ async def load_last_rides(session: AsyncSession, child_ids: list[UUID]) -> dict[
         select(Ride, Profile)
         .outerjoin(Profile, col(Profile.id) == Ride.driver_id)
         .where(col(Ride.rider_id).in_(child_ids))
-        .distinct(col(Ride.rider_id))
+        .ext(distinct_on(col(Ride.rider_id)))
         .order_by(
             col(Ride.rider_id), col(Ride.ended_at).desc().nulls_first(), col(Ride.planned_pickup_at)
         )

@@ -34,9 +34,7 @@ async def register_push_token(context: AppContext, identity: Identity, token: De
     async with context.database.begin() as session:
         if not await session.get(UserSession, identity.session_id, with_for_update=True):
             raise UnauthenticatedError
-        await session.exec(
-            delete(PushToken).where(col(PushToken.session_id) == identity.session_id)
-        )
+        await delete_session_token(session, identity.session_id)
         await session.exec(
             insert(PushToken)
             .values(token=token.value, **owner)
@@ -50,6 +48,16 @@ async def register_push_token(context: AppContext, identity: Identity, token: De
     except PushDeliveryError as error:
         logger.warning("Push token not registered: %s", error)
         raise ServiceUnavailableError from None
+
+
+async def unregister_push_token(context: AppContext, session_id: UUID) -> None:
+    """A provider accepts a push that the phone blocks, which would suppress the e-mail fallback."""
+    async with context.database.begin() as session:
+        await delete_session_token(session, session_id)
+
+
+async def delete_session_token(session: AsyncSession, session_id: UUID) -> None:
+    await session.exec(delete(PushToken).where(col(PushToken.session_id) == session_id))
 
 
 async def load_tokens_by_user_id(

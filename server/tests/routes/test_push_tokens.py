@@ -74,3 +74,11 @@ async def test_hanging_gateway_gives_service_unavailable(client, gateways, monke
     gateways.push.mode = "hang"
 
     assert (await register_push_token(client, parent)).status_code == 503
+
+
+async def test_unregistered_token_receives_nothing(client, context, parent):
+    await register_push_token(client, parent)
+
+    await client.delete("/me/push-token", headers=parent.headers)
+
+    assert await list_pushed_tokens(context, parent) == []

@@ -5,7 +5,7 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from dev.fake_push import FakePushGateway
+from dev.fake_push import INVALID_TOKEN_VALUE, FakePushGateway
 from reinette.context import create_context
 from reinette.gateways.mail import Mail
 from reinette.gateways.push import PushDeliveryError
@@ -124,16 +124,18 @@ async def test_arrival_is_mailed_when_parent_has_no_token(context, gateways):
     assert gateways.mail.sent == [ARRIVAL_MAIL]
 
 
-async def test_arrival_is_mailed_when_every_token_is_invalid(context, gateways, arrival):
-    gateways.push.invalid_tokens = gateways.push.registered_tokens
+async def test_arrival_is_mailed_when_every_token_is_invalid(
+    client, context, gateways, parent, arrival
+):
+    await register_push_token(client, parent, INVALID_TOKEN_VALUE)
 
     await deliver_due_notifications(context)
 
     assert gateways.mail.sent == [ARRIVAL_MAIL]
 
 
-async def test_invalid_token_is_deleted(context, gateways, parent, arrival):
-    gateways.push.invalid_tokens = gateways.push.registered_tokens
+async def test_invalid_token_is_deleted(client, context, parent, arrival):
+    await register_push_token(client, parent, INVALID_TOKEN_VALUE)
 
     await deliver_due_notifications(context)
 
