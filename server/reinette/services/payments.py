@@ -90,13 +90,18 @@ async def request_authorization(
     return await call_gateway(get_payment_gateway(context).authorize(request))
 
 
+async def lock_payment(session: AsyncSession, payment_id: UUID) -> Payment | None:
+    return await session.get(
+        Payment, payment_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
 async def record_authorization(
     session: AsyncSession, payment_id: UUID, result: GatewayResult[Card] | None, now: datetime
 ) -> Payment:
     """Lock and return the payment, after applying `result` if it is still pending."""
-    payment = await session.get_one(
-        Payment, payment_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    payment = await lock_payment(session, payment_id)
+    assert payment, f"payment {payment_id} does not exist"
     if result is None or payment.state is not PaymentState.PENDING:
         return payment
     payment.card_token = payment.reconcile_at = None

@@ -1,6 +1,7 @@
 """Issuing of receipts and credit notes. It locks the receipt counter, so call it last."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
@@ -26,8 +27,7 @@ async def issue_ride_receipt(
     description = [
         texts.RIDE_TITLE.render(customer.language, reference=ride.reference),
         # Communes only: a receipt outlives the deletion of the rider's addresses.
-        f"{ride.pickup_commune or ride.pickup_label} → "
-        f"{ride.dropoff_commune or ride.dropoff_label}",
+        f"{ride.pickup_commune} → {ride.dropoff_commune}",
         texts.RIDE_TIME.render(
             customer.language, time=to_local_time(ride.scheduled_at), passengers=ride.passengers
         ),
@@ -84,29 +84,32 @@ async def issue_sale_receipt(
         lines=lines,
         payment_method=method.render(customer.language, last4=payment.card_last4),
     )
-    await add_receipt(session, payment, content, now)
+    await add_receipt(session, payment.id, content, now)
+
+
+async def find_sale_receipt(session: AsyncSession, payment_id: UUID) -> Receipt | None:
+    statement = select(Receipt).where(Receipt.payment_id == payment_id, Receipt.total_cents > 0)
+    return (await session.exec(statement)).one_or_none()
 
 
 async def issue_credit_note(
-    session: AsyncSession, payment: Payment, amount_cents: int, now: datetime
+    session: AsyncSession, receipt: Receipt, amount_cents: int, now: datetime
 ) -> None:
-    """Offset the receipt of `payment` at its VAT rate. A payment without one needs no note."""
-    statement = select(Receipt).where(Receipt.payment_id == payment.id, Receipt.total_cents > 0)
-    if receipt := (await session.exec(statement)).one_or_none():
-        content = ReceiptContent.model_validate(receipt.content)
-        label = texts.REFUND.render(content.language, number=receipt.number)
-        content.lines = [ReceiptLine(label=label, amount_cents=-amount_cents)]
-        await add_receipt(session, payment, content, now)
+    """Offset `amount_cents` of `receipt`, at the VAT rate of `receipt`."""
+    content = ReceiptContent.model_validate(receipt.content)
+    label = texts.REFUND.render(content.language, number=receipt.number)
+    content.lines = [ReceiptLine(label=label, amount_cents=-amount_cents)]
+    await add_receipt(session, receipt.payment_id, content, now)
 
 
 async def add_receipt(
-    session: AsyncSession, payment: Payment, content: ReceiptContent, now: datetime
+    session: AsyncSession, payment_id: UUID, content: ReceiptContent, now: datetime
 ) -> None:
     total_cents = sum(line.amount_cents for line in content.lines)
     session.add(
         Receipt(
             number=await allocate_receipt_number(session, to_local_date(now).year),
-            payment_id=payment.id,
+            payment_id=payment_id,
             total_cents=total_cents,
             vat_cents=calculate_included_vat(total_cents, content.company.vat_rate_bp),
             content=content.model_dump(mode="json"),

@@ -11,7 +11,7 @@ from reinette.models.accounts import Profile
 from reinette.models.payments import Payment, PaymentPurpose
 from reinette.models.rides import Ride
 from reinette.schemas.payments import Payer
-from reinette.services.payments import start_payment
+from reinette.services.payments import lock_payment, start_payment
 from reinette.services.receipts import issue_ride_receipt
 from reinette.services.settlement import settle_payment
 
@@ -50,12 +50,7 @@ async def create_ride_payment(
 
 
 async def lock_ride_payment(session: AsyncSession, ride: Ride) -> Payment | None:
-    if ride.payment_id is None:
-        return None
-    await session.flush()
-    return await session.get_one(
-        Payment, UUID(ride.payment_id), with_for_update={"key_share": True}, populate_existing=True
-    )
+    return await lock_payment(session, UUID(ride.payment_id)) if ride.payment_id else None
 
 
 async def settle_ride(session: AsyncSession, ride: Ride, final_cents: int, now: datetime) -> None:
