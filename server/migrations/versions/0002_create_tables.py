@@ -36,7 +36,19 @@ def upgrade() -> None:
     op.create_table(
         "dispatch_settings",
         sa.Column("id", sa.Integer(), nullable=False),
-        sa.Column("is_auto_assign_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "auto_assign",
+            sa.Enum(
+                "off",
+                "night",
+                "always",
+                name="auto_assign_mode",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint("id = 1", name=op.f("ck_dispatch_settings_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_dispatch_settings")),
     )
@@ -490,6 +502,7 @@ def upgrade() -> None:
         sa.Column(
             "declined_vehicle_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
         ),
+        sa.Column("is_stranded", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("vehicle_id"), "="),

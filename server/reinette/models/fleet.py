@@ -1,6 +1,7 @@
 """Vehicles, their availability and their trips."""
 
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, Index, Uuid, text
@@ -8,7 +9,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlmodel import Field
 
 from reinette.geo.points import Point
-from reinette.models.base import Table
+from reinette.models.base import Table, create_enum_type
 
 # Briançon station.
 DEFAULT_BASE = Point(44.8892, 6.6330)
@@ -91,8 +92,16 @@ class Trip(Table, table=True):
     declined_vehicle_ids: list[UUID] = Field(
         default_factory=list, sa_type=ARRAY(Uuid), sa_column_kwargs={"server_default": "{}"}
     )
+    # An edit made its vehicle unable to serve it, and no other vehicle was free.
+    is_stranded: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     # Set when its last ride ends, which frees the vehicle.
     closed_at: datetime | None = None
+
+
+class AutoAssignMode(StrEnum):
+    OFF = "off"
+    NIGHT = "night"
+    ALWAYS = "always"
 
 
 class DispatchSettings(Table, table=True):
@@ -102,4 +111,6 @@ class DispatchSettings(Table, table=True):
     __table_args__ = (CheckConstraint(f"id = {DISPATCH_SETTINGS_ID}", name="single_row"),)
 
     id: int = Field(default=DISPATCH_SETTINGS_ID, primary_key=True)
-    is_auto_assign_enabled: bool = False
+    auto_assign: AutoAssignMode = Field(
+        default=AutoAssignMode.OFF, sa_type=create_enum_type(AutoAssignMode)
+    )

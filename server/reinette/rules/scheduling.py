@@ -55,6 +55,7 @@ class Gap(NamedTuple):
 
 
 class Conflict(StrEnum):
+    OUT_OF_SERVICE = "out_of_service"
     TOO_FEW_SEATS = "too_few_seats"
     TOO_FEW_SKI_SLOTS = "too_few_ski_slots"
     OFF_DUTY = "off_duty"

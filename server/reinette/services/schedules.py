@@ -1,12 +1,12 @@
 """Loading of the vehicles' schedules around a period."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, text
+from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from reinette.geo.points import Point
@@ -28,12 +28,12 @@ TIME_OFF_MARGIN = timedelta(days=1)
 VEHICLES_STATEMENT = text("""
     SELECT vehicle.id, seats, ski_capacity, base_lat, base_lng, service_hours,
         last_stop_at, last_stop_lat, last_stop_lng,
-        NULL AS position_at, NULL AS position_lat, NULL AS position_lng,
+        position.recorded_at, position.lat, position.lng,
         ARRAY(
             SELECT ARRAY[starts_at, ends_at] FROM vehicle_time_off
             WHERE vehicle_id = vehicle.id AND ends_at > :starts_at AND starts_at < :ends_at
         ) AS time_off
-    FROM vehicle
+    FROM vehicle LEFT JOIN latest_vehicle_position AS position ON position.vehicle_id = vehicle.id
     WHERE is_active AND driver_id IS NOT NULL
     ORDER BY name, vehicle.id
 """)
@@ -87,7 +87,7 @@ async def load_open_trips(
 
 
 def create_schedule(
-    routing: Routing, vehicle: Row[Any], trips: list[OpenTrip], window: Period, now: datetime
+    routing: Routing, vehicle: Sequence[Any], trips: list[OpenTrip], window: Period, now: datetime
 ) -> VehicleSchedule:
     (vehicle_id, seats, ski_capacity, base_lat, base_lng, service_hours, *locations, time_off) = (
         vehicle

@@ -66,6 +66,11 @@ def set_trip_plan(trip: Trip, plan: TripPlan) -> None:
     trip.sqlmodel_update(convert_to_trip_fields(plan))
 
 
+def move_trip(trip: Trip, vehicle_id: UUID) -> None:
+    """Reserve a vehicle that can serve `trip`."""
+    trip.vehicle_id, trip.is_stranded = vehicle_id, False
+
+
 def get_stop_times(ride: Ride) -> StopTimes:
     return StopTimes(ride.planned_pickup_at, ride.planned_dropoff_at)
 
@@ -91,7 +96,7 @@ async def reserve_slot(session: AsyncSession, slot: Slot, ride: Ride, now: datet
         for partner in await lock_trip_rides(session, slot.trip_id):
             set_stop_times(session, partner, slot.partner_stops_by_ride_id[partner.id])
         trip = await session.get_one(Trip, slot.trip_id)
-        trip.vehicle_id = slot.vehicle_id
+        move_trip(trip, slot.vehicle_id)
         set_trip_plan(trip, slot.plan)
     await session.flush()
     ride.trip_id = trip.id
@@ -148,7 +153,8 @@ async def assign_trip(
     if trip.assigned_at:
         await unassign_trip(session, trip.id, actor_id=actor_id, now=now)
     rides = await lock_trip_rides(session, trip.id)
-    trip.vehicle_id, trip.assigned_at = vehicle.id, now
+    move_trip(trip, vehicle.id)
+    trip.assigned_at = now
     for ride in rides:
         if ride.state is RideState.CONFIRMED:
             await assign_ride(session, ride, vehicle, actor_id, now)
