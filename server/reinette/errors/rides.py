@@ -81,28 +81,11 @@ class FallbackConsentRequiredError(RefusalError):
     )
 
 
-class ChildPaysFromCreditError(RefusalError):
-    code = "credit_only"
-    status = HTTPStatus.FORBIDDEN
-    message = LocalizedText(
-        en="This account pays from its credit only.",
-        fr="Ce compte paie uniquement avec son crédit.",
-    )
-
-
 class PriceChangedError(RefusalError):
     code = "price_changed"
     message = LocalizedText(
         en="The price has changed. Check the new price before you book.",
         fr="Le prix a changé. Vérifiez le nouveau prix avant de réserver.",
-    )
-
-
-class PaymentInProgressError(RefusalError):
-    code = "payment_in_progress"
-    message = LocalizedText(
-        en="We are still checking your last payment. Try again in a moment.",
-        fr="Nous vérifions encore votre dernier paiement. Réessayez dans un instant.",
     )
 
 

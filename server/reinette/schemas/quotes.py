@@ -49,6 +49,7 @@ class UnavailableReason(StrEnum):
     WRONG_SERVICE = "wrong_service"
     NIGHT_RIDES_NOT_ALLOWED = "night_rides_not_allowed"
     NO_VEHICLE_AVAILABLE = "no_vehicle_available"
+    PARTY_TOO_LARGE = "party_too_large"
 
 
 class SharingUnavailableReason(StrEnum):

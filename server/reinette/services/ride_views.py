@@ -1,0 +1,164 @@
+"""What riders, parents and operators read about rides. Nothing here describes a partner."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, text
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from reinette.context import AppContext
+from reinette.geo.points import Point
+from reinette.models.accounts import Profile, Role
+from reinette.models.rides import Ride, RideEventKind
+from reinette.rules.cancellation import calculate_cancellation_fee
+from reinette.rules.matching import calculate_fallback_time
+from reinette.rules.pricing import Price, apply_shared_discount
+from reinette.rules.ride_states import RideState
+from reinette.schemas.base import Page
+from reinette.schemas.rides import (
+    CancellationCause,
+    RideDetail,
+    RideListQuery,
+    RidePeriod,
+    RideSummary,
+    SharingStatus,
+)
+from reinette.services.area import get_area
+from reinette.services.invitations import can_invite
+from reinette.services.pagination import fetch_page
+from reinette.services.ride_access import get_visible_ride
+from reinette.services.ride_locations import get_dropoff, get_pickup
+from reinette.services.riders import get_rider
+
+# The fields of `RideSummary` that are columns of `Ride`.
+STORED_FIELDS = [name for name in RideSummary.model_fields if name in Ride.model_fields]
+LOCATION_FIELDS = [
+    f"{end}_{name}"
+    for end in ("pickup", "dropoff")
+    for name in ("label", "commune", "lat", "lng", "point_id")
+]
+SUMMARY_FIELDS = [*STORED_FIELDS, *LOCATION_FIELDS, "shared_group_id", "fallback_accepted_at"]
+SUMMARY_STATEMENT: Select[*tuple[Any, ...]] = Select(
+    *(getattr(Ride, name) for name in SUMMARY_FIELDS)
+)
+
+# Everything in `RideDetail` that other tables hold, in one round trip.
+RELATED_STATEMENT = text("""
+    SELECT
+        (SELECT split_part(name, ' ', 1) FROM profile WHERE id = :rider_id) AS rider_first_name,
+        (SELECT split_part(name, ' ', 1) FROM profile WHERE id = :driver_id) AS driver_first_name,
+        (SELECT json_build_object('plate', plate, 'description', description, 'seats', seats)
+            FROM vehicle WHERE id = :vehicle_id) AS vehicle,
+        (SELECT json_agg(ride_event ORDER BY id)
+            FROM ride_event WHERE ride_id = :id AND kind <> 'driver_conflict') AS timeline
+""")
+
+
+def get_sharing_status(ride: Ride | Row[Any]) -> SharingStatus:
+    if ride.shared_group_id:
+        return SharingStatus.GROUPED
+    if ride.shared:
+        return SharingStatus.PRIVATE if ride.ended_at else SharingStatus.SEARCHING
+    return SharingStatus.FALLBACK if ride.fallback_accepted_at else SharingStatus.PRIVATE
+
+
+def build_summary_fields(ride: Ride | Row[Any]) -> dict[str, Any]:
+    sharing_status = get_sharing_status(ride)
+    price_if_shared_cents = None
+    if sharing_status is SharingStatus.SEARCHING:
+        price_if_shared_cents = apply_shared_discount(Price(ride.price_cents, 0)).total_cents
+    return {name: getattr(ride, name) for name in STORED_FIELDS} | {
+        "pickup": get_pickup(ride),
+        "dropoff": get_dropoff(ride),
+        "sharing_status": sharing_status,
+        "price_if_shared_cents": price_if_shared_cents,
+        "has_receipt": ride.state is RideState.COMPLETED or ride.fee_cents > 0,
+    }
+
+
+def build_cancellation_fields(ride: Ride, timeline: list[dict[str, Any]]) -> dict[str, Any]:
+    cause = reason = None
+    if ride.state is RideState.CANCELLED:
+        event = next(event for event in timeline if event["kind"] == RideEventKind.CANCELLED)
+        if event["actor_id"] is None:
+            cause = CancellationCause.UNPAID
+        elif UUID(event["actor_id"]) in (ride.rider_id, ride.parent_id):
+            cause = CancellationCause.RIDER
+        else:
+            cause, reason = CancellationCause.OPERATOR, event["reason"]
+    return {
+        "cancellation_fee_cents": calculate_cancellation_fee(ride.state, ride.price_cents),
+        "cancellation_cause": cause,
+        "cancellation_reason": reason,
+    }
+
+
+async def load_related_fields(session: AsyncSession, ride: Ride) -> dict[str, Any]:
+    parameters = {
+        name: getattr(ride, name) for name in ("id", "rider_id", "driver_id", "vehicle_id")
+    }
+    connection = await session.connection()
+    return (await connection.execute(RELATED_STATEMENT, parameters)).one()._asdict()
+
+
+async def build_ride_detail(context: AppContext, user: Profile, ride: Ride) -> RideDetail:
+    """Return the detail of a committed `ride` that `user` may see."""
+    area = await get_area(context)
+    async with context.database.read() as session:
+        related_fields = await load_related_fields(session, ride)
+    summary_fields = build_summary_fields(ride)
+    is_searching = summary_fields["sharing_status"] is SharingStatus.SEARCHING
+    line = area.routing.get_line(
+        Point(ride.pickup_lat, ride.pickup_lng), Point(ride.dropoff_lat, ride.dropoff_lng)
+    )
+    return RideDetail.model_validate(
+        summary_fields
+        | related_fields
+        | build_cancellation_fields(ride, related_fields["timeline"])
+        | {
+            "distance_m": ride.distance_m,
+            "duration_s": ride.duration_s,
+            "note": ride.note,
+            "transport_number": ride.transport_number,
+            "pickup_code": ride.pickup_code,
+            "arrived_at": ride.arrived_at,
+            "price": Price(ride.base_cents, ride.member_discount_cents, ride.shared_discount_cents),
+            "fallback_at": calculate_fallback_time(ride.scheduled_at) if is_searching else None,
+            "can_invite": user.role is not Role.CHILD and can_invite(ride, context.clock.now()),
+            "route_line": [(point.lng, point.lat) for point in line],
+        }
+    )
+
+
+async def get_ride_detail(context: AppContext, user: Profile, ride_id: UUID) -> RideDetail:
+    async with context.database.read() as session:
+        ride = await get_visible_ride(session, user, ride_id)
+    return await build_ride_detail(context, user, ride)
+
+
+async def list_rides(context: AppContext, user: Profile, query: RideListQuery) -> Page[RideSummary]:
+    async with context.database.read() as session:
+        if query.idempotency_key:
+            statement = SUMMARY_STATEMENT.where(
+                Ride.booked_by == user.id, Ride.idempotency_key == query.idempotency_key
+            )
+        else:
+            rider = await get_rider(session, user, query.rider_id)
+            statement = SUMMARY_STATEMENT.where(Ride.rider_id == rider.id)
+        if query.period is RidePeriod.UPCOMING:
+            statement = statement.where(col(Ride.ended_at).is_(None))
+        elif query.period is RidePeriod.PAST:
+            statement = statement.where(col(Ride.ended_at).is_not(None))
+        rows, next_cursor = await fetch_page(
+            session,
+            statement,
+            query,
+            sort_columns=(col(Ride.scheduled_at), col(Ride.id)),
+            get_sort_key=lambda row: (row.scheduled_at, row.id),
+            is_descending=query.period is not RidePeriod.UPCOMING,
+        )
+    return Page[RideSummary].model_validate(
+        {"items": [build_summary_fields(row) for row in rows], "next_cursor": next_cursor}
+    )
