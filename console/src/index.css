@@ -64,3 +64,8 @@
 @utility link {
   @apply font-medium text-primary hover:underline;
 }
+
+/* A column of the Support page, which fills the window below the page header. */
+@utility support-pane {
+  @apply h-[28rem] md:h-[max(28rem,100dvh-12rem)] lg:h-[max(28rem,100dvh-7.5rem)];
+}
