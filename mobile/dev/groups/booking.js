@@ -1,0 +1,7 @@
+export function createBookingFakes() {
+  return {};
+}
+
+export function BookingDebugSection() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function createFamilyFakes() {
+  return {};
+}
+
+export function FamilyDebugSection() {
+  return null;
+}

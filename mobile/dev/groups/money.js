@@ -1,0 +1,7 @@
+export function createMoneyFakes() {
+  return {};
+}
+
+export function MoneyDebugSection() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function createRideFakes() {
+  return {};
+}
+
+export function RideDebugSection() {
+  return null;
+}

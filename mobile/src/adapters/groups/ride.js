@@ -1,0 +1,3 @@
+export function createRideAdapters() {
+  return {};
+}

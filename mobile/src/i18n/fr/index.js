@@ -1,0 +1,11 @@
+export { default as account } from './account.json';
+export { default as auth } from './auth.json';
+export { default as booking } from './booking.json';
+export { default as common } from './common.json';
+export { default as driver } from './driver.json';
+export { default as family } from './family.json';
+export { default as inbox } from './inbox.json';
+export { default as money } from './money.json';
+export { default as rideStatus } from './rideStatus.json';
+export { default as rides } from './rides.json';
+export { default as support } from './support.json';

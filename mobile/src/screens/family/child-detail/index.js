@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../../components';
+
+export function ChildDetailScreen() {
+  return <Screen header={<Header title="ChildDetail" />} />;
+}

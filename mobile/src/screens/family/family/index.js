@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../../components';
+
+export function FamilyScreen() {
+  return <Screen header={<Header title="Family" />} />;
+}

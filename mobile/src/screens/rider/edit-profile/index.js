@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../../components';
+
+export function EditProfileScreen() {
+  return <Screen header={<Header title="EditProfile" />} />;
+}

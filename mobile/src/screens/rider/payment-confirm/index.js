@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../../components';
+
+export function PaymentConfirmScreen() {
+  return <Screen header={<Header title="PaymentConfirm" />} />;
+}

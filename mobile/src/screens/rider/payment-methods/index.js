@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../../components';
+
+export function PaymentMethodsScreen() {
+  return <Screen header={<Header title="PaymentMethods" />} />;
+}

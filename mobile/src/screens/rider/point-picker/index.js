@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../../components';
+
+export function PointPickerScreen() {
+  return <Screen header={<Header title="PointPicker" />} />;
+}

@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../../components';
+
+export function RideOptionsScreen() {
+  return <Screen header={<Header title="RideOptions" />} />;
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const bookingDraftSlice = createSlice({
+  name: 'bookingDraft',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,9 @@
+export function createBookingAdapters() {
+  return {};
+}
+
+export function createBookingState() {
+  return {};
+}
+
+export const bookingRoutes = {};

@@ -1,0 +1,9 @@
+export function createFamilyAdapters() {
+  return {};
+}
+
+export function createFamilyState() {
+  return {};
+}
+
+export const familyRoutes = {};

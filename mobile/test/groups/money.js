@@ -1,0 +1,9 @@
+export function createMoneyAdapters() {
+  return {};
+}
+
+export function createMoneyState() {
+  return {};
+}
+
+export const moneyRoutes = {};

@@ -1,0 +1,9 @@
+export function createRideAdapters() {
+  return {};
+}
+
+export function createRideState() {
+  return {};
+}
+
+export const rideRoutes = {};
