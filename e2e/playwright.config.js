@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export default defineConfig({
+  fullyParallel: true,
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 30_000,
+    // The map needs WebGL, which SwiftShader provides without a GPU.
+    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+  },
+  projects: [
+    { name: 'flows', testDir: 'flows' },
+    { name: 'screens', testDir: 'screens' },
+  ],
+});
