@@ -123,7 +123,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_profile")),
         sa.UniqueConstraint("email", name=op.f("uq_profile_email")),
     )
+    op.create_index(op.f("ix_profile_created_at_id"), "profile", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_profile_email_trigram",
+        "profile",
+        [sa.literal_column("normalize_text(email)").label("value")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"value": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_profile_name_trigram",
+        "profile",
+        [sa.literal_column("normalize_text(name)").label("value")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"value": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_profile_parent_id"), "profile", ["parent_id"], unique=False)
+    op.create_index(
+        "ix_profile_phone_trigram",
+        "profile",
+        [sa.literal_column("normalize_text(phone)").label("value")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"value": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_profile_role_created_at_id"), "profile", ["role", "created_at", "id"], unique=False
+    )
     op.create_table(
         "rate_limit_counter",
         sa.Column("key", sa.String(), nullable=False),
@@ -295,6 +323,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_audit_entry_created_at_id"), "audit_entry", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entry_operator_id_created_at_id"),
+        "audit_entry",
+        ["operator_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_audit_entry_subject_trigram",
+        "audit_entry",
+        [sa.literal_column("normalize_text(subject)").label("value")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"value": "gin_trgm_ops"},
     )
     op.create_table(
         "landmark",
@@ -724,6 +766,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_ride_scheduled_at_id"), "ride", ["scheduled_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_ride_service_scheduled_at_id"),
+        "ride",
+        ["service", "scheduled_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ride_state_scheduled_at_id"), "ride", ["state", "scheduled_at", "id"], unique=False
+    )
     op.create_index(op.f("ix_ride_trip_id"), "ride", ["trip_id"], unique=False)
     op.create_table(
         "driver_action",
@@ -1261,6 +1312,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_receipt")),
         sa.UniqueConstraint("number", name=op.f("uq_receipt_number")),
     )
+    op.create_index(op.f("ix_receipt_issued_at"), "receipt", ["issued_at"], unique=False)
     op.create_index(op.f("ix_receipt_payment_id"), "receipt", ["payment_id"], unique=False)
     op.create_index(
         "uq_receipt_payment_id",

@@ -27,7 +27,7 @@ async def create_staff_member(
     statement = select(Profile).where(Profile.email == details.email).with_for_update()
     profile = (await session.exec(statement)).one_or_none()
     if profile is None:
-        return await insert_profile(session, Profile(**fields, email=details.email, created_at=now))
+        return await save_profile(session, Profile(**fields, email=details.email, created_at=now))
     if not await is_unused_rider(session, profile):
         raise EmailInUseError
     profile.sqlmodel_update(fields)
@@ -43,7 +43,8 @@ async def set_staff_active(session: AsyncSession, profile: Profile, is_active: b
         await revoke_user_sessions(session, profile.id)
 
 
-async def insert_profile(session: AsyncSession, profile: Profile) -> Profile:
+async def save_profile(session: AsyncSession, profile: Profile) -> Profile:
+    """Insert or update `profile`, or raise `EmailInUseError`."""
     session.add(profile)
     try:
         await session.flush()
