@@ -1,11 +1,12 @@
 // Checks each screen with axe. With CAPTURE=1, also saves a picture of each of its states.
 import { AxeBuilder } from '@axe-core/playwright';
 import { ROOT_DIRECTORY } from '../../scripts/environment.mjs';
-import { expect, test } from './fixtures.js';
+import { expect, setSafeAreaInsets, test } from './fixtures.js';
 
 const IS_CAPTURING = process.env.CAPTURE === '1';
 const OUTPUT_DIRECTORY = `${ROOT_DIRECTORY}e2e/screenshots`;
 const ANIMATION_DURATION_MS = 700;
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 const HIDE_DEBUG_PANEL = '[aria-label="Debug panel"] { display: none !important }';
 const SERVER_ERROR = {
   status: 500,
@@ -121,6 +122,7 @@ function defineScreen(clientName, screenName, screen) {
     await savePicture(page, 'offline');
     await page.context().setOffline(false);
 
+    await setSafeAreaInsets(page, SMALL_PHONE_INSETS);
     await page.setViewportSize(client.narrowViewport);
     await page.evaluate(client.switchToFrench);
     await waitUntilLoaded(page);

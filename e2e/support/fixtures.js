@@ -18,6 +18,11 @@ function buildStorageState(origin, name, token) {
   };
 }
 
+export async function setSafeAreaInsets(page, insets) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 export const test = baseTest.extend({
   hasDemoData: [false, { option: true }],
 
@@ -66,8 +71,7 @@ export const test = baseTest.extend({
     await use(async (user, { path = '/', ...options } = {}) => {
       const storageState = buildStorageState(previewUrl, 'reinette.preview.token', user?.token);
       const page = await createPage({ ...PHONE, storageState, ...options });
-      const devTools = await page.context().newCDPSession(page);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+      await setSafeAreaInsets(page, PHONE_INSETS);
       await page.goto(`${previewUrl}${path}?api=${server.url}`);
       await page.waitForFunction(() => window.preview?.navigationRef.isReady());
       return page;

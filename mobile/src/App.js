@@ -30,10 +30,19 @@ export function App({ adapters, children }) {
     sessionActions.restoreSession();
   }, [sessionActions]);
 
+  // The server may have changed since the cache was written, however recently.
+  function markRestoredDataStale() {
+    queryClient.invalidateQueries({ refetchType: 'none' });
+  }
+
   return (
     <AdaptersContext value={adapters}>
       <StoreProvider store={store}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+          onSuccess={markRestoredDataStale}
+        >
           <SessionActionsContext value={sessionActions}>
             <GestureHandlerRootView>
               <SafeAreaProvider>
