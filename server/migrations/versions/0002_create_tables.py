@@ -475,6 +475,7 @@ def upgrade() -> None:
         sa.Column("heading", sa.Integer(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=False),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["vehicle_id"], ["vehicle.id"], name=op.f("fk_latest_vehicle_position_vehicle_id")
         ),
@@ -803,6 +804,7 @@ def upgrade() -> None:
             sa.Enum(
                 "applied",
                 "conflict",
+                "obsolete",
                 name="driver_action_outcome",
                 native_enum=False,
                 create_constraint=True,

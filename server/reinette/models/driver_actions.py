@@ -15,6 +15,8 @@ class DriverActionOutcome(StrEnum):
     APPLIED = "applied"
     # The ride was cancelled or taken from the driver before the action reached the server.
     CONFLICT = "conflict"
+    # As `conflict`, for an action that operators need not hear of.
+    OBSOLETE = "obsolete"
 
 
 class DriverAction(Table, table=True):

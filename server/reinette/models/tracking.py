@@ -34,3 +34,5 @@ class LatestVehiclePosition(PositionColumns, table=True):
 
     vehicle_id: UUID = Field(foreign_key="vehicle.id", primary_key=True)
     recorded_at: datetime
+    # The trip that the vehicle was serving. Only its riders may see the coordinates.
+    trip_id: UUID | None = None
