@@ -147,7 +147,8 @@ class FakePaymentGateway:
 
     async def list_charges(self, limit: int | None = None) -> list[FakeCharge]:
         """Return the charges, newest first."""
-        return [FakeCharge(*row) for row in await self._execute(LIST_CHARGES, limit=limit)]
+        result = await self._execute(LIST_CHARGES, limit=limit)
+        return [FakeCharge(**row) for row in result.mappings()]
 
     async def close(self) -> None:
         await self._engine.dispose()

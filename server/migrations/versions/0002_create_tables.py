@@ -914,7 +914,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("ride_id", sa.Uuid(), nullable=True),
-        sa.Column("beneficiary_id", sa.Uuid(), nullable=True),
+        sa.Column("beneficiary_id", sa.Uuid(), nullable=False),
         sa.Column(
             "plan",
             sa.Enum(

@@ -68,8 +68,8 @@ class Payment(Table, table=True):
     idempotency_key: str
     purpose: PaymentPurpose = Field(sa_type=create_enum_type(PaymentPurpose))
     ride_id: UUID | None = Field(default=None, foreign_key="ride.id")
-    # Who receives the top-up or holds the plan.
-    beneficiary_id: UUID | None = Field(default=None, foreign_key="profile.id")
+    # The rider, the recipient of the top-up or the holder of the plan.
+    beneficiary_id: UUID = Field(foreign_key="profile.id")
     plan: PlanCode | None = Field(default=None, sa_type=create_enum_type(PlanCode))
     # True from the creation of a plan payment until it is declined, refunded or redeemed.
     awaits_membership: bool = False

@@ -63,10 +63,10 @@ async def export_payments(
     context: AppContext, filters: PaymentFilter, language: Language
 ) -> AsyncIterator[str]:
     async with context.database.read() as session:
-        statement = await build_payment_statement(session, filters)
+        statement = await build_payment_statement(session, filters, NET_VAT)
     return stream_csv(
         context,
-        statement.add_columns(NET_VAT),
+        statement,
         COLUMNS,
         language,
         sort_columns=SORT_COLUMNS,

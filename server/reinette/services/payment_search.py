@@ -44,9 +44,11 @@ def get_sort_key(row: Any) -> SortKey:
 
 
 async def build_payment_statement(
-    session: AsyncSession, filters: PaymentFilter
+    session: AsyncSession, filters: PaymentFilter, extra_column: ColumnElement[Any]
 ) -> Select[*tuple[Any, ...]]:
-    statement = select(Payment, CUSTOMER_NAME, RIDE_REFERENCE, RECEIPT_NUMBER)
+    statement: Select[*tuple[Any, ...]] = Select(
+        Payment, CUSTOMER_NAME, RIDE_REFERENCE, RECEIPT_NUMBER, extra_column
+    )
     if filters.search:
         statement = statement.where(await build_search_condition(session, filters.search))
     if filters.purpose:
@@ -72,10 +74,10 @@ async def build_search_condition(session: AsyncSession, search: str) -> ColumnEl
 
 async def list_payments(context: AppContext, query: PaymentQuery) -> Page[OperatorPayment]:
     async with context.database.read() as session:
-        statement = await build_payment_statement(session, query)
+        statement = await build_payment_statement(session, query, HAS_FAILED_OPERATION)
         rows, next_cursor = await fetch_page(
             session,
-            statement.add_columns(HAS_FAILED_OPERATION),
+            statement,
             query,
             sort_columns=SORT_COLUMNS,
             get_sort_key=get_sort_key,

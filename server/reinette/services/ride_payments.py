@@ -38,6 +38,7 @@ async def create_ride_payment(
         idempotency_key=idempotency_key,
         purpose=PaymentPurpose.RIDE,
         ride_id=ride.id,
+        beneficiary_id=ride.rider_id,
         amount_cents=amount_cents,
         should_capture=ride.scheduled_at - now > MAX_HOLD_LEAD_TIME,
         created_at=now,
