@@ -370,10 +370,10 @@ def upgrade() -> None:
         sa.Column("lng", sa.Float(), nullable=False),
         sa.Column("commune_id", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
-        sa.Column("imported_name", sa.String(), nullable=True),
-        sa.Column("imported_lat", sa.Float(), nullable=True),
-        sa.Column("imported_lng", sa.Float(), nullable=True),
-        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("follows_imports", sa.Boolean(), nullable=False),
+        sa.Column("original_name", sa.String(), nullable=True),
+        sa.Column("original_lat", sa.Float(), nullable=True),
+        sa.Column("original_lng", sa.Float(), nullable=True),
         sa.ForeignKeyConstraint(
             ["commune_id"], ["commune.id"], name=op.f("fk_meeting_point_commune_id")
         ),

@@ -40,6 +40,8 @@ class Edge(NamedTuple):
 
 def split_roads(roads: Sequence[RoadRecord]) -> list[Edge]:
     """Split `roads` at each vertex that occurs more than once."""
+    if not roads:
+        return []
     lines = shapely.from_wkb([road.geometry for road in roads])
     coordinates = project_coordinates(shapely.get_coordinates(lines))
     _, vertex_ids, use_counts = np.unique(
@@ -94,6 +96,8 @@ def build_cost_matrix(edges_by_arc: dict[tuple[int, int], Edge]) -> "coo_array[n
 
 def select_main_component(edges: Sequence[Edge]) -> list[Edge]:
     """Return the longest set of `edges` in which each node can be reached from each other."""
+    if not edges:
+        return []
     _, labels = connected_components(build_cost_matrix(index_arcs(edges)), connection="strong")
     inner_edges = [edge for edge in edges if labels[edge.start_node] == labels[edge.end_node]]
     if not inner_edges:

@@ -1,1 +1,1 @@
-"""Parsers for the area data files."""
+"""Readers of the official files, and the writers that apply them in one transaction."""

@@ -37,13 +37,12 @@ class MeetingPoint(Table, table=True):
     lng: float
     commune_id: int = Field(foreign_key="commune.id")
     active: bool = True
-    # The values that the last import gave, by which the next import recognizes the row after an
-    # edit. NULL for a row that no import created.
-    imported_name: str | None = None
-    imported_lat: float | None = None
-    imported_lng: float | None = None
-    # Imports never change a row that an operator created or edited.
-    is_edited: bool = False
+    # True while the next import may update the row: an import created it and no operator edited it.
+    follows_imports: bool = False
+    # The values before the first edit, by which an import still recognizes the row.
+    original_name: str | None = None
+    original_lat: float | None = None
+    original_lng: float | None = None
 
 
 class DestinationKind(StrEnum):

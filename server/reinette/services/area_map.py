@@ -30,6 +30,7 @@ CREDITS = [
     "Région Sud",
 ]
 OUTLINE_TOLERANCE_M = 20
+OUTLINE_GAP_M = 100
 ROAD_TOLERANCE_M = 5
 ROAD_MARGIN_M = 3000
 
@@ -54,6 +55,8 @@ def build_road_geometry(area: Area, road_class: RoadClass, extent: shapely.Geome
 
 def build_map_payload(area: Area) -> MapPayload:
     outline = shapely.transform(area.boundaries.outline, project_coordinates)
+    # Growing and shrinking closes the gaps between separately simplified communes.
+    outline = outline.buffer(OUTLINE_GAP_M).buffer(-OUTLINE_GAP_M)
     extent = outline.buffer(ROAD_MARGIN_M)
     shapely.prepare(extent)
     response = AreaResponse(
