@@ -2,6 +2,7 @@
 
 import secrets
 from datetime import datetime, timedelta
+from typing import Any
 
 from sqlalchemy import bindparam
 from sqlmodel import select
@@ -149,9 +150,7 @@ async def generate_reference(session: AsyncSession) -> str:
             return reference
 
 
-def build_ride_fields(
-    query: OfferQuery, request: BookingRequest, price: Price
-) -> dict[str, object]:
+def build_ride_fields(query: OfferQuery, request: BookingRequest, price: Price) -> dict[str, Any]:
     rider, pickup, dropoff = query.rider, query.itinerary.pickup, query.itinerary.dropoff
     return {
         "state": RideState.REQUESTED,

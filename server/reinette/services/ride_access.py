@@ -20,5 +20,13 @@ async def get_visible_ride(session: AsyncSession, user: Profile, ride_id: UUID) 
     return check_ride_access(user, await session.get(Ride, ride_id))
 
 
+async def lock_ride(session: AsyncSession, ride_id: UUID) -> Ride:
+    """Lock with FOR NO KEY UPDATE, which does not block inserts that reference the ride."""
+    ride = await session.get(Ride, ride_id, with_for_update={"key_share": True})
+    if ride is None:
+        raise NotFoundError
+    return ride
+
+
 async def lock_visible_ride(session: AsyncSession, user: Profile, ride_id: UUID) -> Ride:
-    return check_ride_access(user, await session.get(Ride, ride_id, with_for_update=True))
+    return check_ride_access(user, await lock_ride(session, ride_id))

@@ -18,7 +18,7 @@ from reinette.schemas.payments import Payer
 from reinette.services.area import get_area
 from reinette.services.payments import record_authorization, request_authorization
 from reinette.services.rate_limits import RateLimit, enforce_rate_limit
-from reinette.services.ride_access import lock_visible_ride
+from reinette.services.ride_access import lock_ride, lock_visible_ride
 from reinette.services.ride_ending import end_ride
 from reinette.services.ride_events import record_ride_event, transition_ride
 from reinette.services.ride_payments import (
@@ -92,7 +92,7 @@ async def finish_payment(
         if ride.shared:
             await lock_schedule(session)
         now = context.clock.now()
-        ride = await session.get_one(Ride, ride.id, with_for_update=True)
+        ride = await lock_ride(session, ride.id)
         payment = await record_authorization(session, payment.id, result, now)
         await apply_payment_outcome(session, area, ride, payment, now)
     return ride
@@ -128,7 +128,7 @@ async def resolve_unpaid_rides(context: AppContext) -> None:
     """Apply reconciled payment outcomes, and cancel the rides whose payment window has closed."""
     area = await get_area(context)
     is_unpaid = col(Ride.payment_due_at).is_not(None)
-    needs_update = (Ride.payment_status == RidePaymentStatus.PENDING) | (
+    needs_update = (col(Ride.payment_status) == RidePaymentStatus.PENDING) | (
         col(Ride.payment_due_at) <= context.clock.now()
     )
     async with context.database.read() as session:
@@ -137,7 +137,7 @@ async def resolve_unpaid_rides(context: AppContext) -> None:
     for ride_id in ride_ids:
         async with context.database.begin() as session:
             await lock_schedule(session)
-            ride = await session.get_one(Ride, ride_id, with_for_update=True)
+            ride = await lock_ride(session, ride_id)
             await resolve_unpaid_ride(session, area, ride, context.clock.now())
 
 

@@ -105,7 +105,7 @@ async def apply_fallbacks(context: AppContext) -> None:
     )
     async with context.database.begin() as session:
         await lock_schedule(session)
-        for ride in await session.exec(statement.with_for_update(skip_locked=True)):
+        for ride in await session.exec(statement.with_for_update(key_share=True, skip_locked=True)):
             ride.shared = False
             await record_ride_event(
                 session, ride, RideEventKind.FALLBACK_APPLIED, actor_id=None, occurred_at=now

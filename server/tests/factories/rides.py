@@ -3,9 +3,15 @@ from uuid import UUID, uuid4
 
 from reinette.models.accounts import Role
 from reinette.models.rides import Ride
+from reinette.rules.ride_states import OPEN_STATES, RideState
 from reinette.schemas.quotes import QuoteRequest
 from reinette.schemas.rides import BookingRequest
 from reinette.services import booking, quotes
+from reinette.services.area import get_area
+from reinette.services.ride_access import lock_ride
+from reinette.services.ride_ending import end_ride
+from reinette.services.ride_events import transition_ride
+from reinette.services.trips import lock_schedule
 from tests.factories.area import BRIANCON_STATION, CHANTEMERLE
 from tests.factories.payments import CREDIT_PAYER, NEW_CARD_PAYER
 
@@ -54,3 +60,32 @@ async def post_booking(client, context, user, idempotency_key=None, **fields):
 async def get_ride(context, ride_id):
     async with context.database.read() as session:
         return await session.get_one(Ride, UUID(str(ride_id)))
+
+
+async def set_ride_state(context, ride_id, *states):
+    """Move an assigned ride through `states`, as its driver would."""
+    area = await get_area(context)
+    for state in map(RideState, states):
+        async with context.database.begin() as session:
+            await lock_schedule(session)
+            ride = await lock_ride(session, ride_id)
+            event = {"actor_id": ride.driver_id, "occurred_at": context.clock.now()}
+            if state in OPEN_STATES:
+                await transition_ride(session, ride, state, **event)
+            else:
+                await end_ride(session, area, ride, state, **event)
+
+
+async def post_cancellation(client, user, ride_id, expected_fee_cents=0):
+    body = {"expected_fee_cents": expected_fee_cents}
+    return await client.post(f"/rides/{ride_id}/cancel", json=body, headers=user.headers)
+
+
+async def fetch_ride_detail(client, user, ride_id):
+    return (await client.get(f"/rides/{ride_id}", headers=user.headers)).json()
+
+
+async def fetch_quote_option(client, context, user, service="private", **fields):
+    body = build_quote_body(context, **fields)
+    quote = (await client.post("/quotes", json=body, headers=user.headers)).json()
+    return next(option for option in quote["options"] if option["service"] == service)
