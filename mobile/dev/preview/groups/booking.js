@@ -1,3 +1,7 @@
+import { foregroundLocation } from '../../../src/adapters/foregroundLocation';
+import { DateTimePicker } from '../DateTimePicker';
+import { maplibreMap } from '../maplibreMap';
+
 export function createBookingPreviewAdapters() {
-  return {};
+  return { map: maplibreMap, location: foregroundLocation, DateTimePicker };
 }

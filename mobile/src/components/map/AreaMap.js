@@ -1,0 +1,116 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../hooks/adapters';
+import { useArea } from '../../hooks/area';
+import { createStyles, useTheme } from '../../styles/theme';
+import { Text } from '../Text';
+import { MeetingPointPins } from './MeetingPointPins';
+import { DotMarker, DropoffMarker, PickupMarker } from './PointMarkers';
+import { VehicleMarker } from './VehicleMarker';
+import { createCamera } from './camera';
+import { createAreaSources, createCircleSource, createRouteSource } from './mapStyle';
+
+/** Returns the same object for as long as `value` serialises to the same JSON. */
+function useStableValue(value) {
+  const json = JSON.stringify(value ?? null);
+  return useMemo(() => JSON.parse(json), [json]);
+}
+
+/**
+ * The served area, filling its parent. The camera moves whenever the value of `focus` or `padding`
+ * changes. `focus` is `{points}`, `{center, zoom}`, or absent for the whole area. `padding` is the
+ * `{top, bottom}` that other views cover. `circle` is `{center, radiusM}`, and `routeLine` a list
+ * of `[lng, lat]`. The other locations are `{lat, lng}`.
+ *
+ * Drawing is left to the `map` adapter: `MapView` takes style-specification `sources` and a
+ * `camera`, and `Marker` attaches a view to a point.
+ */
+export function AreaMap({
+  focus,
+  padding = {},
+  routeLine,
+  circle,
+  pickup,
+  dropoff,
+  userPoint,
+  vehicle,
+  isVehicleStale,
+  hasMeetingPoints = false,
+  onPress,
+  onMeetingPointPress,
+}) {
+  const { MapView } = useAdapters().map;
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const { data: area } = useArea();
+  const [viewport, setViewport] = useState(null);
+  const [clusterZoom, setClusterZoom] = useState(null);
+
+  const cameraInput = useStableValue({ focus, padding, areaBounds: area?.bounds });
+  // A pressed cluster overrides `focus` until `cameraInput` changes.
+  const clusterFocus = clusterZoom?.cameraInput === cameraInput ? clusterZoom.focus : null;
+  const camera = useMemo(
+    () => createCamera({ ...cameraInput, focus: clusterFocus ?? cameraInput.focus }),
+    [cameraInput, clusterFocus],
+  );
+
+  const stableCircle = useStableValue(circle);
+  const areaSources = useMemo(() => createAreaSources(area, colors), [area, colors]);
+  const circleSource = useMemo(
+    () => createCircleSource(stableCircle, colors),
+    [stableCircle, colors],
+  );
+  const routeSource = useMemo(() => createRouteSource(routeLine, colors), [routeLine, colors]);
+  const bottomOffset = padding.bottom ?? 0;
+
+  return (
+    <View style={styles.map}>
+      <MapView
+        sources={[...areaSources, circleSource, routeSource]}
+        camera={camera}
+        isDark={isDark}
+        backgroundColor={colors.map.land}
+        ornamentOffset={bottomOffset}
+        onPress={onPress}
+        onViewportChange={setViewport}
+      >
+        {hasMeetingPoints && area && viewport && (
+          <MeetingPointPins
+            meetingPoints={area.meeting_points}
+            viewport={viewport}
+            onMeetingPointPress={onMeetingPointPress}
+            onClusterPress={(center, zoom) =>
+              setClusterZoom({ cameraInput, focus: { center, zoom } })
+            }
+          />
+        )}
+        {userPoint && <DotMarker point={userPoint} hasHalo />}
+        {circle && <DotMarker point={circle.center} />}
+        {pickup && <PickupMarker point={pickup} />}
+        {dropoff && <DropoffMarker point={dropoff} />}
+        {vehicle && <VehicleMarker point={vehicle} isStale={isVehicleStale} />}
+      </MapView>
+      {area && (
+        <Text allowFontScaling={false} style={[styles.credits, { bottom: bottomOffset }]}>
+          {area.credits.join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  map: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.map.land },
+  credits: {
+    position: 'absolute',
+    right: spacing.sm,
+    // Leaves the left corner to the Mapbox logo and attribution.
+    maxWidth: '62%',
+    marginBottom: spacing.xs,
+    color: colors.map.label,
+    fontSize: 9,
+    lineHeight: 11,
+    textAlign: 'right',
+    pointerEvents: 'none',
+  },
+}));

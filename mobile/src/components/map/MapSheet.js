@@ -1,0 +1,100 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useEffect, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { createStyles } from '../../styles/theme';
+import { Column } from '../Layout';
+
+const HANDLE_HEIGHT = 24;
+// Dragged down, the sheet keeps its title in view.
+const SNAP_POINTS = [76];
+const EXPANDED_INDEX = 1;
+
+/**
+ * A draggable sheet over a map, as tall as its content up to `maxHeightRatio` of the window, above
+ * a fixed `footer`. Render it last in a flex column. `onHeightChange` reports the expanded height,
+ * footer included, for the `padding` of `AreaMap`.
+ */
+export function MapSheet({ maxHeightRatio = 0.5, footer, onHeightChange, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const maxHeight = Math.round(useWindowDimensions().height * maxHeightRatio);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, handleFooterLayout] = useLayoutHeight();
+  const height = Math.min(contentHeight + HANDLE_HEIGHT, maxHeight) + footerHeight;
+
+  useEffect(() => {
+    onHeightChange?.(height);
+  }, [height, onHeightChange]);
+
+  return (
+    <>
+      <View style={styles.dragArea}>
+        <BottomSheet
+          index={EXPANDED_INDEX}
+          snapPoints={SNAP_POINTS}
+          maxDynamicContentSize={maxHeight}
+          animateOnMount={false}
+          // An accessible container would hide its children from iOS screen readers.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            onContentSizeChange={(width, measuredHeight) =>
+              measuredHeight > 0 && setContentHeight(Math.round(measuredHeight))
+            }
+          >
+            <Column gap="md" style={styles.content}>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      <View
+        style={[styles.footer, !hasTabBar && { paddingBottom: insets.bottom }]}
+        onLayout={handleFooterLayout}
+      >
+        {footer && (
+          <Column gap="sm" style={styles.content}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </>
+  );
+}
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.indicator} />
+    </View>
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  dragArea: { flex: 1, pointerEvents: 'box-none' },
+  background: {
+    ...shadows.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  indicator: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { backgroundColor: colors.card },
+}));
