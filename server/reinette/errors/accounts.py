@@ -53,3 +53,35 @@ class ProfileIncompleteError(RefusalError):
         en="Add your name and phone number first.",
         fr="Ajoutez d’abord votre nom et votre numéro de téléphone.",
     )
+
+
+class AccountHasOpenRidesError(RefusalError):
+    code = "account_has_open_rides"
+    message = LocalizedText(
+        en="You still have a ride to come. Cancel it or wait until it ends, then try again.",
+        fr="Un trajet est encore prévu. Annulez-le ou attendez sa fin, puis réessayez.",
+    )
+
+
+class AccountHasChildrenError(RefusalError):
+    code = "account_has_children"
+    message = LocalizedText(
+        en="Remove your children from the Family tab first.",
+        fr="Retirez d’abord vos enfants dans l’onglet Famille.",
+    )
+
+
+class AccountHasCreditError(RefusalError):
+    code = "account_has_credit"
+    message = LocalizedText(
+        en="You still have credit. Use it, or ask our team in Support to refund it.",
+        fr="Il vous reste du crédit. Utilisez-le ou demandez son remboursement à notre équipe.",
+    )
+
+
+class AccountHasUnfinishedPaymentError(RefusalError):
+    code = "account_has_unfinished_payment"
+    message = LocalizedText(
+        en="A payment or refund is still being processed. Try again in a few minutes.",
+        fr="Un paiement ou un remboursement est en cours. Réessayez dans quelques minutes.",
+    )

@@ -1,10 +1,12 @@
 """Sign-in, sign-out and the profile."""
 
 from http import HTTPStatus
+from typing import Any
 
 from fastapi import APIRouter
 
 from reinette.routes.dependencies import (
+    AdultCustomer,
     AnyUser,
     ClientHost,
     Context,
@@ -18,7 +20,7 @@ from reinette.schemas.accounts import (
     SessionResponse,
     VerifyRequest,
 )
-from reinette.services import profiles, sessions, sign_in
+from reinette.services import account_deletion, data_export, profiles, sessions, sign_in
 
 router = APIRouter(tags=["accounts"])
 
@@ -50,3 +52,13 @@ async def get_profile(user: AnyUser) -> ProfileResponse:
 @router.patch("/me")
 async def update_profile(context: Context, user: AnyUser, body: ProfileUpdate) -> ProfileResponse:
     return ProfileResponse.model_validate(await profiles.update_profile(context, user.id, body))
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(context: Context, user: AdultCustomer) -> None:
+    await account_deletion.delete_account(context, user.id)
+
+
+@router.get("/me/export")
+async def export_personal_data(context: Context, user: AnyUser) -> dict[str, list[dict[str, Any]]]:
+    return await data_export.export_personal_data(context, user)

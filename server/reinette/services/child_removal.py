@@ -10,6 +10,7 @@ from reinette.errors.family import ChildHasOpenRidesError
 from reinette.models.accounts import Profile, Role
 from reinette.models.rides import Ride
 from reinette.rules.ride_states import OPEN_STATES
+from reinette.services.anonymization import anonymize_profile
 from reinette.services.children import get_own_child, list_own_children
 from reinette.services.credit import lock_profiles, transfer_credit
 from reinette.services.pairing import revoke_child_access
@@ -26,7 +27,7 @@ async def remove_child(context: AppContext, user: Profile, child_id: UUID) -> No
             raise ChildHasOpenRidesError(name=child.name)
         await transfer_credit(session, child.id, parent.id, now)
         await revoke_child_access(session, child)
-        child.sqlmodel_update({"phone": None, "is_active": False, "deleted_at": now})
+        await anonymize_profile(session, child, now)
         if not await list_own_children(session, parent.id):
             parent.role = Role.RIDER
 

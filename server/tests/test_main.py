@@ -1,0 +1,84 @@
+import re
+
+import httpx
+import pytest
+from fastapi.routing import iter_route_contexts
+from pydantic import ValidationError
+
+from dev.databases import DEFAULT_DATABASE_URL
+from dev.fake_push import FakePushGateway
+from reinette.main import create_production_app
+from tests.smtp_server import create_certificate, run_smtp_server
+
+PRODUCTION_ENVIRONMENT = {
+    "DATABASE_URL": DEFAULT_DATABASE_URL,
+    "SECRET_KEY": "r8Xq2LmZt5Vw9KpB3nHc7YdF1gJs6AeU",
+    "PUBLIC_URL": "https://reinette.example.com",
+    "SMTP_HOST": "127.0.0.1",
+    "MAIL_FROM": "reinette@example.com",
+}
+
+
+@pytest.fixture
+def set_environment(monkeypatch):
+    def set_environment(**overrides):
+        for name, value in (PRODUCTION_ENVIRONMENT | overrides).items():
+            monkeypatch.setenv(name, str(value))
+
+    return set_environment
+
+
+def test_missing_secret_is_refused(set_environment, monkeypatch):
+    set_environment()
+    monkeypatch.delenv("SECRET_KEY")
+
+    with pytest.raises(ValidationError, match="secret_key"):
+        create_production_app()
+
+
+@pytest.mark.parametrize("secret_key", ["", "changeme", "a" * 64, "secret" * 10])
+def test_weak_secret_is_refused(set_environment, secret_key):
+    set_environment(SECRET_KEY=secret_key)
+
+    with pytest.raises(ValidationError, match="SECRET_KEY must be a random string"):
+        create_production_app()
+
+
+def test_production_app_has_no_dev_route(set_environment):
+    set_environment()
+
+    paths = [route.path for route in iter_route_contexts(create_production_app().routes)]
+
+    assert "/rides" in paths
+    assert [path for path in paths if path.startswith("/dev")] == []
+
+
+def test_no_gateway_is_configured_by_default(set_environment):
+    set_environment()
+
+    gateways = create_production_app().state.context.gateways
+
+    assert (gateways.payments, gateways.push) == (None, None)
+
+
+def test_gateway_is_loaded_from_import_path(set_environment):
+    set_environment(PUSH_GATEWAY="dev.fake_push:FakePushGateway")
+
+    assert isinstance(create_production_app().state.context.gateways.push, FakePushGateway)
+
+
+async def test_code_sent_over_smtp_signs_in(set_environment, database_url, tmp_path):
+    certificate_path = create_certificate(tmp_path)
+    with run_smtp_server(certificate_path) as (port, messages):
+        set_environment(DATABASE_URL=database_url, SMTP_PORT=port, SSL_CERT_FILE=certificate_path)
+        app = create_production_app()
+        client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://test")
+        await client.post("/auth/code", json={"email": "noah@example.com"})
+        code = re.search(r"\d{6}", messages[0].get_content()).group()
+
+        response = await client.post(
+            "/auth/verify", json={"email": "noah@example.com", "code": code}
+        )
+
+    await app.state.context.database.close()
+    assert response.status_code == 200
