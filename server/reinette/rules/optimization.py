@@ -85,7 +85,7 @@ def exchange_runs(
     for index, row in enumerate(costs):
         row[index] = min(row[index], CONFLICT_PENALTY_M) - MIN_SAVING_M
     _, run_indexes = linear_sum_assignment(costs)
-    for schedule, own_run, run_index in zip(schedules, runs, run_indexes, strict=True):
+    for schedule, own_run, run_index in zip(schedules, runs, run_indexes.tolist(), strict=True):
         if runs[run_index] is not own_run:
             schedule = scheduling.remove_trips(schedule, *(trip.id for trip in own_run.trips))
             for trip in runs[run_index].trips:

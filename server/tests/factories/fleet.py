@@ -5,6 +5,7 @@ from reinette.models.accounts import Role
 from reinette.models.fleet import Trip, Vehicle
 from reinette.models.rides import Ride
 from reinette.services import trips
+from reinette.services.fleet_invariants import find_fleet_violations
 from tests.factories.accounts import SignedInUser, create_user
 
 vehicle_numbers = count(1)
@@ -46,3 +47,19 @@ async def assign_ride(context, ride_id):
         vehicle = await session.get_one(Vehicle, trip.vehicle_id)
         await trips.assign_trip(session, trip, vehicle, actor_id=None, now=context.clock.now())
     return ride
+
+
+async def get_trip(context, ride):
+    async with context.database.read() as session:
+        return await session.get_one(Trip, (await session.get_one(Ride, ride.id)).trip_id)
+
+
+async def list_fleet_violations(context):
+    async with context.database.read() as session:
+        return await find_fleet_violations(session)
+
+
+async def post_assignment(client, operator, ride, vehicle, **fields):
+    body = {"vehicle_id": str(vehicle.id), **fields}
+    path = f"/operator/trips/{ride.trip_id}/assign"
+    return await client.post(path, json=body, headers=operator.headers)
