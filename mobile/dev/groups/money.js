@@ -1,7 +1,8 @@
-export function createMoneyFakes() {
-  return {};
-}
+import { FakeCardForm } from '../FakeCardForm';
+import { createFakeBilling } from '../fakeBilling';
 
-export function MoneyDebugSection() {
-  return null;
+export { PaymentSection as MoneyDebugSection } from '../debug-panel/PaymentSection';
+
+export function createMoneyFakes() {
+  return { billing: createFakeBilling(), CardForm: FakeCardForm };
 }

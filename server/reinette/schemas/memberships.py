@@ -56,6 +56,7 @@ class MembershipResponse(ResponseModel):
 
 
 class MembershipStatus(ResponseModel):
+    holder_first_name: str
     active: MembershipResponse | None
     # A season plan that was bought before the season.
     upcoming: MembershipResponse | None

@@ -15,6 +15,8 @@ MAX_ADJUSTMENT_CENTS = 100_000
 
 
 class WalletResponse(ResponseModel):
+    # Of the account that holds the credit.
+    first_name: str
     credit_cents: int
     min_topup_cents: int = MIN_TOPUP_CENTS
     max_topup_cents: int = MAX_TOPUP_CENTS

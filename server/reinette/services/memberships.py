@@ -56,6 +56,7 @@ async def get_membership_status(
     ]
     active = next((item for item in unexpired if item.starts <= today), None)
     return MembershipStatus(
+        holder_first_name=holder.first_name,
         active=active,
         upcoming=next((item for item in unexpired if item.starts > today), None),
         remaining_day_count=(active.ends - today).days if active else None,

@@ -1,3 +1,1 @@
-export function createMoneyPreviewAdapters() {
-  return {};
-}
+export { createMoneyAdapters as createMoneyPreviewAdapters } from '../../../src/adapters/groups/money';

@@ -1,3 +1,6 @@
+import { apiBilling } from '../apiBilling';
+
 export function createMoneyAdapters() {
-  return {};
+  // `CardForm` comes from a payment provider's SDK; see docs/payments.md.
+  return { billing: apiBilling, CardForm: null };
 }

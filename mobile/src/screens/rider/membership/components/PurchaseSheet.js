@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorNotice, Notice, Sheet, useToast } from '../../../../components';
+import { PayerPicker } from '../../../../components/payments/PayerPicker';
+import { useIsOnline } from '../../../../hooks/connectivity';
+import { usePurchasePlan } from '../../../../hooks/membership';
+import { usePayerSelection } from '../../../../hooks/usePayerSelection';
+import { formatLongDate, formatPrice } from '../../../../i18n/format';
+
+export function PurchaseSheet({ plan, childId, onClose }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const selection = usePayerSelection({ amountCents: plan.price_cents });
+  const purchase = usePurchasePlan(childId);
+
+  function submitPurchase() {
+    // The sheet may unmount first, when the live event about the new membership arrives.
+    purchase.mutateAsync({ plan, payer: selection.payer }).then(
+      () => {
+        showToast(t('money.membership.purchased'));
+        onClose();
+      },
+      // `purchase.error` shows the failure.
+      () => {},
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t(`money.membership.plans.${plan.code}`)}
+      onClose={() => purchase.isPending || onClose()}
+    >
+      <Notice
+        icon="event"
+        title={t('money.membership.period', {
+          starts: formatLongDate(plan.starts),
+          ends: formatLongDate(plan.ends),
+        })}
+        message={t('money.membership.terms', { value: plan.discount_pct })}
+      />
+      <PayerPicker selection={selection} isDisabled={purchase.isPending} />
+      <ErrorNotice error={purchase.error} onRetry={submitPurchase} />
+      <Button
+        label={t('money.membership.pay', { amount: formatPrice(plan.price_cents) })}
+        isLoading={purchase.isPending}
+        isDisabled={!isOnline || !selection.payer}
+        onPress={submitPurchase}
+      />
+    </Sheet>
+  );
+}
