@@ -1,7 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { useSelector } from 'react-redux';
-import { revokeSession, sendSignInCode, verifySignInCode } from '../services/accountsApi';
+import {
+  deleteAccount,
+  revokeSession,
+  sendSignInCode,
+  verifySignInCode,
+} from '../services/accountsApi';
 
 export const SessionActionsContext = createContext(null);
 
@@ -30,4 +35,9 @@ export function useVerifySignInCode() {
 export function useSignOut() {
   const { endSession } = useSessionActions();
   return useMutation({ mutationFn: revokeSession, onSuccess: endSession });
+}
+
+export function useDeleteAccount({ onDeleted }) {
+  const { endSession } = useSessionActions();
+  return useMutation({ mutationFn: deleteAccount, onSuccess: () => endSession().then(onDeleted) });
 }

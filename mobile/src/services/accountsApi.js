@@ -31,3 +31,7 @@ export function fetchProfile() {
 export function updateProfile(body) {
   return api.patch('/me', body);
 }
+
+export function deleteAccount() {
+  return api.delete('/me');
+}

@@ -34,6 +34,7 @@ export const accountRoutes = {
     return { token: SESSION_TOKEN, is_profile_complete: state.profile.is_profile_complete };
   },
   'POST /auth/sign-out': () => {},
+  'DELETE /me': () => {},
   'GET /me': ({ state }) => state.profile,
   'PATCH /me': ({ state, body }) =>
     Object.assign(state.profile, body, { is_profile_complete: true }),

@@ -82,6 +82,6 @@ class AccountHasCreditError(RefusalError):
 class AccountHasUnfinishedPaymentError(RefusalError):
     code = "account_has_unfinished_payment"
     message = LocalizedText(
-        en="A payment or refund is still being processed. Try again in a few minutes.",
-        fr="Un paiement ou un remboursement est en cours. Réessayez dans quelques minutes.",
+        en="A payment is still being processed. Try again in a few minutes.",
+        fr="Un paiement est en cours. Réessayez dans quelques minutes.",
     )

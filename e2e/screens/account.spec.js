@@ -1,0 +1,21 @@
+import { defineAppScreen, navigateTo } from '../support/capture.js';
+
+const user = { email: 'camille@example.com' };
+const openAccount = ({ page }) => page.getByRole('tab', { name: 'Account' }).click();
+
+defineAppScreen('account', { user, open: openAccount });
+
+defineAppScreen('account-driver', {
+  user: { role: 'driver', name: 'Jean-Baptiste de La Rochefoucauld-Montbel' },
+  open: openAccount,
+});
+
+defineAppScreen('account-delete', {
+  user,
+  async open({ page }) {
+    await openAccount({ page });
+    await page.getByRole('button', { name: 'Delete account' }).click();
+  },
+});
+
+defineAppScreen('edit-profile', { user, open: ({ page }) => navigateTo(page, 'EditProfile') });
