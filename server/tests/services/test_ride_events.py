@@ -57,7 +57,7 @@ async def test_allowed_transition_is_recorded_with_its_time_and_actor(
 
 @pytest.mark.parametrize(("current_state", "next_state"), FORBIDDEN_TRANSITIONS)
 async def test_forbidden_transition_is_refused_before_any_write(clock, current_state, next_state):
-    ride = Ride(state=current_state)
+    ride = Ride.model_construct(state=current_state)
 
     with pytest.raises(InvalidTransitionError):
         await transition_ride(None, ride, next_state, actor_id=None, occurred_at=clock.now())
