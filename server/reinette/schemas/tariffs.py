@@ -22,12 +22,21 @@ class ServiceTypeUpdate(RequestModel):
     start_date: CalendarDate | None
 
 
+class ExamplePrice(ResponseModel):
+    distance_m: int
+    standard_cents: int
+    shared_cents: int
+    member_cents: int = Field(description="With the highest member discount.")
+    member_shared_cents: int
+
+
 class ServiceTypeResponse(ResponseModel):
     code: ServiceCode
     base_price_cents: int
     per_km_cents: int
     start_date: date | None
     has_started: bool
+    example: ExamplePrice
 
 
 class CalendarEntryRequest(RequestModel):
@@ -52,6 +61,7 @@ class CalendarEntryResponse(ResponseModel):
 class CalendarResponse(ResponseModel):
     today: date
     entries: list[CalendarEntryResponse] = Field(description="Those that end today or later.")
+    night_dates: list[date] = Field(description="The evenings with night service, for a year.")
     last_date: date | None
     is_running_out: bool = Field(description="Whether riders can book beyond `last_date`.")
 

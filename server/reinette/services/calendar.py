@@ -1,6 +1,6 @@
 """Operators' view of the service calendar, and their changes to it."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import text
 from sqlmodel import col, select
@@ -18,7 +18,9 @@ from reinette.rules.booking_window import MAX_BOOKING_LEAD_TIME
 from reinette.rules.calendar import ONE_DAY
 from reinette.schemas.tariffs import CalendarEntryRequest, CalendarEntryResponse, CalendarResponse
 from reinette.services.audit import record_audit_entry
-from reinette.services.tariffs import TARIFFS_CACHE_KEY
+from reinette.services.tariffs import TARIFFS_CACHE_KEY, get_tariffs, list_night_dates
+
+NIGHT_DATES_PERIOD = timedelta(days=366)
 
 
 async def get_calendar(context: AppContext) -> CalendarResponse:
@@ -34,6 +36,7 @@ async def get_calendar(context: AppContext) -> CalendarResponse:
     return CalendarResponse(
         today=today,
         entries=[CalendarEntryResponse.model_validate(entry) for entry in entries],
+        night_dates=list_night_dates(await get_tariffs(context), today, today + NIGHT_DATES_PERIOD),
         last_date=last_date,
         is_running_out=last_date is None or last_date < today + MAX_BOOKING_LEAD_TIME,
     )

@@ -11,10 +11,19 @@ from reinette.database import invalidate_cache
 from reinette.models.accounts import Profile
 from reinette.models.tariffs import CalendarPeriod, ServiceCalendar, ServiceCode, ServiceType
 from reinette.rules.calendar import list_dates
-from reinette.schemas.tariffs import ServiceTypeResponse, ServiceTypeUpdate
+from reinette.rules.night_service import is_service_evening
+from reinette.rules.pricing import MAX_MEMBER_DISCOUNT_PCT, apply_shared_discount, calculate_price
+from reinette.schemas.tariffs import ExamplePrice, ServiceTypeResponse, ServiceTypeUpdate
 from reinette.services.audit import record_audit_entry
 
 TARIFFS_CACHE_KEY = "tariffs"
+# A typical ride of each service, to show operators the effect of a tariff.
+EXAMPLE_DISTANCES_M = {
+    ServiceCode.PRIVATE: 7000,
+    ServiceCode.NIGHT: 7000,
+    ServiceCode.AIRPORT: 120_000,
+    ServiceCode.STATION: 30_000,
+}
 
 
 @dataclass(frozen=True)
@@ -44,9 +53,36 @@ def has_service_started(service_type: ServiceType, today: date) -> bool:
     return service_type.start_date is None or service_type.start_date <= today
 
 
+def list_night_dates(tariffs: Tariffs, from_date: date, to_date: date) -> list[date]:
+    """Return the evenings in the inclusive range on which the night service runs."""
+    return [
+        day
+        for day in list_dates(from_date, to_date)
+        if has_service_started(tariffs.service_types[ServiceCode.NIGHT], day)
+        and is_service_evening(day, tariffs.holiday_dates)
+    ]
+
+
+def build_example_price(service_type: ServiceType) -> ExamplePrice:
+    distance_m = EXAMPLE_DISTANCES_M[service_type.code]
+    standard_price, member_price = (
+        calculate_price(service_type.base_price_cents, service_type.per_km_cents, distance_m, pct)
+        for pct in (0, MAX_MEMBER_DISCOUNT_PCT)
+    )
+    return ExamplePrice(
+        distance_m=distance_m,
+        standard_cents=standard_price.total_cents,
+        shared_cents=apply_shared_discount(standard_price).total_cents,
+        member_cents=member_price.total_cents,
+        member_shared_cents=apply_shared_discount(member_price).total_cents,
+    )
+
+
 def build_service_type_response(service_type: ServiceType, today: date) -> ServiceTypeResponse:
     return ServiceTypeResponse(
-        **service_type.model_dump(), has_started=has_service_started(service_type, today)
+        **service_type.model_dump(),
+        has_started=has_service_started(service_type, today),
+        example=build_example_price(service_type),
     )
 
 

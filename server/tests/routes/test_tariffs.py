@@ -105,3 +105,17 @@ async def test_calendar_runs_out_within_the_booking_window(send, clock, day_coun
     clock.advance(days=-day_count)
 
     assert (await send("GET", "calendar")).json()["is_running_out"] is expected
+
+
+async def test_calendar_lists_the_evenings_with_night_service(send):
+    night_dates = (await send("GET", "calendar")).json()["night_dates"]
+
+    assert night_dates[:4] == ["2027-01-14", "2027-01-15", "2027-01-16", "2027-01-21"]
+
+
+async def test_example_shows_each_discount(send):
+    tariff = {"base_price_cents": 2000, "per_km_cents": 0, "start_date": None}
+
+    example = (await send("PUT", "service-types/private", tariff)).json()["example"]
+
+    assert (example["member_cents"], example["member_shared_cents"]) == (1400, 980)
