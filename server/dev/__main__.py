@@ -53,7 +53,7 @@ async def serve_app(database_url: str, arguments: argparse.Namespace) -> None:
         app.state.context.clock.set(arguments.now)
     await migrate_database(app.state.context.database)
     if not arguments.no_demo:
-        await seed_demo_data(app.state.context)
+        await seed_demo_data(app)
         print("Test logins (the codes appear in the debug panel and at /dev/mail):")
         for login in LOGINS:
             print(f"  {login.role:<9} {login.email}")
