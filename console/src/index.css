@@ -58,7 +58,7 @@
 
 @utility control {
   @apply min-h-10 w-full rounded-lg border border-border bg-card px-3 py-2 -outline-offset-1;
-  @apply placeholder:text-secondary disabled:bg-page aria-invalid:border-danger-solid;
+  @apply placeholder:text-secondary disabled:bg-page [&[readonly]]:bg-page aria-invalid:border-danger-solid;
 }
 
 @utility link {

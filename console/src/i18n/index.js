@@ -25,6 +25,11 @@ export function selectLanguage(language) {
   return i18n.changeLanguage(language);
 }
 
+// Follows the language selected in another tab.
+window.addEventListener('storage', ({ key, newValue }) => {
+  if (key === LANGUAGE_STORAGE_KEY && newValue) i18n.changeLanguage(newValue);
+});
+
 i18n.on('languageChanged', (language) => {
   document.documentElement.lang = language;
 });

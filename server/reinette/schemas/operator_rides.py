@@ -54,6 +54,7 @@ class RideEventResponse(ResponseModel):
 
 
 class OperatorRideDetail(RideDetail):
+    trip_id: UUID | None
     rider: Contact
     parent: Contact | None
     driver: Contact | None

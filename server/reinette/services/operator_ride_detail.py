@@ -40,6 +40,7 @@ async def get_operator_ride_detail(
         vehicle_statement = select(Vehicle.name).where(Vehicle.id == ride.vehicle_id)
         events_statement = EVENT_STATEMENT.where(RideEvent.ride_id == ride.id)
         operator_fields = await load_contacts(session, ride) | {
+            "trip_id": ride.trip_id,
             "vehicle_name": (await session.exec(vehicle_statement)).first(),
             "events": (await session.exec(events_statement)).all(),
             "payments": await list_ride_payments(session, ride.id),

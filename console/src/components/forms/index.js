@@ -9,3 +9,4 @@ export {
   TextAreaField,
   TextField,
 } from './inputs';
+export { default as SearchField } from './SearchField';

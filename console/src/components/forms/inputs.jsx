@@ -85,13 +85,19 @@ export function CheckboxField({ name, label, hint, ...props }) {
 }
 
 /** The fields of `contactSchema`. */
-export function ContactFields({ emailHint }) {
+export function ContactFields({ emailHint, isEmailReadOnly = false }) {
   const { t } = useTranslation();
   return (
     <>
       <TextField name="name" label={t('fields.name')} autoFocus />
       <TextField name="phone" type="tel" label={t('fields.phone')} />
-      <TextField name="email" type="email" label={t('fields.email')} hint={emailHint} />
+      <TextField
+        name="email"
+        type="email"
+        label={t('fields.email')}
+        hint={emailHint}
+        readOnly={isEmailReadOnly}
+      />
     </>
   );
 }

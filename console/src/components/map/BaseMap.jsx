@@ -15,7 +15,7 @@ export default function BaseMap({ className, ...canvasProps }) {
   const area = useArea();
   const skeleton = (
     <div
-      role="status"
+      role="progressbar"
       aria-label={t('loading')}
       className="absolute inset-0 bg-track motion-safe:animate-pulse"
     />

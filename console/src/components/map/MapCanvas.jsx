@@ -64,7 +64,7 @@ export default function MapCanvas({ area, label, focus, onClick, children }) {
   }, [map, area]);
 
   return (
-    <div data-map-state={isIdle ? 'idle' : 'busy'} className="absolute inset-0">
+    <div aria-busy={!isIdle} data-map-state={isIdle ? 'idle' : 'busy'} className="absolute inset-0">
       <div ref={containerRef} className="isolate h-full" />
       <p className="pointer-events-none absolute right-0 bottom-0 rounded-tl bg-card px-1.5 text-[10px]/4 text-neutral">
         {area.credits.join(' · ')}

@@ -1,0 +1,3 @@
+import { apiClient } from './apiClient';
+
+export const fetchDashboard = () => apiClient.get('/operator/dashboard');
