@@ -8,9 +8,8 @@ from sqlalchemy import Row
 from reinette.errors.area import OutsideAreaError
 from reinette.errors.rides import SameLocationError
 from reinette.geo.area import Area
-from reinette.geo.locations import ServedDestination, ServedMeetingPoint
+from reinette.geo.locations import Leg, ServedDestination, ServedMeetingPoint
 from reinette.geo.points import Point, calculate_haversine_m
-from reinette.geo.routing import Leg
 from reinette.models.rides import Ride
 from reinette.models.tariffs import ServiceCode
 from reinette.schemas.ride_locations import RideLocation, RideLocationRequest
