@@ -11,6 +11,7 @@ import { PERSISTED } from '../services/queryClient';
 // Longer than the default because the `area_changed` event reports edits.
 const AREA_STALE_TIME_MS = 10 * 60 * 1000;
 export const MIN_SEARCH_LENGTH = 2;
+export const MAX_SEARCH_LENGTH = 200;
 
 export function useArea() {
   return useQuery({

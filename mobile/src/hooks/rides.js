@@ -6,7 +6,12 @@ import { usePagedQuery } from './usePagedQuery';
 export const getRideKey = (rideId) => ['rides', 'detail', rideId];
 
 export function useRide(rideId) {
-  return useQuery({ ...PERSISTED, queryKey: getRideKey(rideId), queryFn: () => fetchRide(rideId) });
+  return useQuery({
+    ...PERSISTED,
+    queryKey: getRideKey(rideId),
+    queryFn: () => fetchRide(rideId),
+    enabled: Boolean(rideId),
+  });
 }
 
 /** `period` is upcoming, past or undefined (all). `riderId` selects a parent's child. */

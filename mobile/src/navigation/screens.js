@@ -12,6 +12,7 @@ import { PaymentConfirmScreen } from '../screens/rider/payment-confirm';
 import { PaymentMethodsScreen } from '../screens/rider/payment-methods';
 import { PointPickerScreen } from '../screens/rider/point-picker';
 import { RideOptionsScreen } from '../screens/rider/ride-options';
+import { RidePaymentScreen } from '../screens/rider/ride-payment';
 import { RideStatusScreen } from '../screens/rider/ride-status';
 import { SupportScreen } from '../screens/rider/support';
 import { TopUpScreen } from '../screens/rider/top-up';
@@ -23,6 +24,7 @@ const CUSTOMER_SCREENS = {
   PointPicker: PointPickerScreen,
   RideOptions: RideOptionsScreen,
   PaymentConfirm: PaymentConfirmScreen,
+  RidePayment: RidePaymentScreen,
   RideStatus: RideStatusScreen,
   Invitation: InvitationScreen,
   Wallet: WalletScreen,
@@ -41,7 +43,12 @@ const ADULT_SCREENS = {
   PairingCode: PairingCodeScreen,
 };
 
-const STAFF_SCREENS = { Tabs: TabNavigator, Inbox: InboxScreen, EditProfile: EditProfileScreen };
+const STAFF_SCREENS = {
+  Tabs: TabNavigator,
+  Inbox: InboxScreen,
+  EditProfile: EditProfileScreen,
+  Support: SupportScreen,
+};
 
 const SCREENS_BY_ROLE = {
   rider: ADULT_SCREENS,

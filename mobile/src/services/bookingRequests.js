@@ -4,7 +4,7 @@ const TRANSFER_SERVICES = ['airport', 'station'];
 
 export const hasTransportNumber = (service) => TRANSFER_SERVICES.includes(service);
 
-function toLocationRequest({ lat, lng, label, meeting_point_id }) {
+export function toLocationRequest({ lat, lng, label, meeting_point_id }) {
   return { lat, lng, label, meeting_point_id };
 }
 

@@ -1,0 +1,74 @@
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useArea, useSurroundings } from '../../../../hooks/area';
+import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
+import { useRideList } from '../../../../hooks/rides';
+import { useCurrentPoint } from '../../../../hooks/useCurrentPoint';
+import { listCandidates } from '../../../../utils/rideLocations';
+import { useRideInProgress } from './useRideInProgress';
+
+/** Fills an empty draft's pickup from the user's position, when that is served. */
+function useDefaultPickup(userPoint, isDraftEmpty) {
+  const isFocused = useIsFocused();
+  const { updateDraft } = useDraftActions();
+  const { data: surroundings } = useSurroundings(userPoint);
+
+  useEffect(() => {
+    if (!isFocused || !isDraftEmpty || !surroundings) return;
+    const [pickup] = listCandidates(userPoint, surroundings);
+    if (pickup) updateDraft({ pickup });
+  }, [isDraftEmpty, isFocused, surroundings, updateDraft, userPoint]);
+}
+
+/** Home books for the user, so a draft abandoned for a child or an invitation is discarded. */
+function useOwnDraft() {
+  const draft = useDraft();
+  const isFocused = useIsFocused();
+  const { startDraft } = useDraftActions();
+  const discardForeignDraft = useEffectEvent(() => {
+    if (draft.child || draft.invitationToken) startDraft();
+  });
+
+  useEffect(() => {
+    if (isFocused) discardForeignDraft();
+  }, [isFocused]);
+
+  return draft;
+}
+
+export function useHomeFlow() {
+  const navigation = useNavigation();
+  const draft = useOwnDraft();
+  const { updateDraft } = useDraftActions();
+  const area = useArea();
+  const { point: userPoint } = useCurrentPoint();
+  const nextRide = useRideList({ period: 'upcoming' }).data?.[0];
+  const rideContent = useRideInProgress(nextRide);
+  const [userFocus, setUserFocus] = useState(null);
+  const { pickup, dropoff } = draft;
+
+  useDefaultPickup(userPoint, !pickup && !dropoff);
+  useFocusEffect(useCallback(() => () => setUserFocus(null), []));
+
+  const ends = rideContent ?? { pickup, dropoff };
+  const routeFocus = ends.pickup && ends.dropoff && { points: [ends.pickup, ends.dropoff] };
+
+  return {
+    draft,
+    nextRide,
+    mapContent: { ...ends, userPoint, focus: userFocus ?? routeFocus },
+    areaError: area.data ? null : area.error,
+    reloadArea: area.refetch,
+    // `requestCount` makes a repeated request a new value, which moves the camera back.
+    centerMap: (center) =>
+      setUserFocus((focus) => ({ center, requestCount: (focus?.requestCount ?? 0) + 1 })),
+    editEnd: (end) => navigation.navigate('PointPicker', { end }),
+    pickPoint: ({ lat, lng }) =>
+      navigation.navigate('PointPicker', {
+        end: pickup ? 'dropoff' : 'pickup',
+        point: { lat, lng },
+      }),
+    clearDropoff: () => updateDraft({ dropoff: null }),
+    openOptions: () => navigation.navigate('RideOptions'),
+  };
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSurroundings } from '../../../../hooks/area';
+import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
+import { getNextBookingRoute } from '../../../../hooks/useStartBooking';
+import { isSamePoint } from '../../../../utils/geometry';
+import {
+  convertNamedLocation,
+  findServiceProblem,
+  listCandidates,
+} from '../../../../utils/rideLocations';
+
+export const MEETING_POINT_RADIUS_M = 150;
+// At this zoom the search circle is about 200 points wide.
+const SEARCH_CIRCLE_ZOOM = 15.2;
+const DESTINATION_KINDS = ['airport', 'station'];
+
+function getMapContent(point, surroundings) {
+  if (!point) return {};
+  const circle = { center: point, radiusM: MEETING_POINT_RADIUS_M };
+  // An unserved point keeps the whole area in view, which shows where to choose instead.
+  const isServed = surroundings && !findServiceProblem(surroundings);
+  const isPending = !surroundings;
+  return {
+    circle,
+    focus: isServed || isPending ? { center: point, zoom: SEARCH_CIRCLE_ZOOM } : null,
+  };
+}
+
+export function usePointPicker({ end, point: initialPoint = null, isEditing = false }) {
+  const navigation = useNavigation();
+  const draft = useDraft();
+  const { updateDraft } = useDraftActions();
+  const [point, setPoint] = useState(initialPoint);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [searchText, setSearchText] = useState('');
+  const [isSearching, setIsSearching] = useState(false);
+  const surroundings = useSurroundings(point);
+
+  const candidates = surroundings.data ? listCandidates(point, surroundings.data) : [];
+  const otherEnd = end === 'pickup' ? draft.dropoff : draft.pickup;
+  const isOtherEnd = (location) => Boolean(otherEnd) && isSamePoint(location, otherEnd);
+
+  function closeSearch() {
+    Keyboard.dismiss();
+    setIsSearching(false);
+  }
+
+  /** `nextPoint` may carry the `label` and `commune` of a searched location. */
+  function selectPoint(nextPoint) {
+    closeSearch();
+    setPoint(nextPoint);
+    setSelectedIndex(0);
+  }
+
+  function confirmLocation({ label, commune, lat, lng, meeting_point_id }) {
+    const fields = { [end]: { label, commune, lat, lng, meeting_point_id } };
+    Keyboard.dismiss();
+    updateDraft(fields);
+    if (isEditing) navigation.goBack();
+    else navigation.push(...getNextBookingRoute({ ...draft, ...fields }));
+  }
+
+  function selectSearchResult(result) {
+    const location = convertNamedLocation(result);
+    if (DESTINATION_KINDS.includes(result.kind)) confirmLocation(location);
+    else selectPoint(location);
+  }
+
+  return {
+    end,
+    point,
+    surroundings,
+    candidates,
+    selectedLocation: candidates[selectedIndex] ?? null,
+    searchText,
+    isSearching,
+    mapContent: getMapContent(point, surroundings.data),
+    isOtherEnd,
+    setSearchText,
+    openSearch: () => setIsSearching(true),
+    closeSearch,
+    selectPoint,
+    selectCandidate: setSelectedIndex,
+    selectSearchResult,
+    confirmLocation,
+  };
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { usePayForRide } from '../../../../hooks/booking';
+import { useIsOnline } from '../../../../hooks/connectivity';
+import { useRide } from '../../../../hooks/rides';
+import { usePayerSelection } from '../../../../hooks/usePayerSelection';
+
+export function useRidePayment(rideId) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const rideQuery = useRide(rideId);
+  const payment = usePayForRide(rideId);
+  const ride = rideQuery.data;
+  const amountCents = ride?.price.private_total_cents;
+  const payerSelection = usePayerSelection({ amountCents });
+  const isAwaitingPayment = ride === undefined || ride.state === 'requested';
+
+  // Ride status shows both outcomes: paid, or cancelled when the time to pay ran out.
+  useEffect(() => {
+    if (!isAwaitingPayment) navigation.popTo('RideStatus', { rideId });
+  }, [isAwaitingPayment, navigation, rideId]);
+
+  return {
+    rideQuery,
+    ride,
+    payment,
+    amountCents,
+    payerSelection,
+    isPayable: ride?.payment_status === 'declined',
+    canPay: isOnline && payerSelection.payer !== null,
+    payForRide: () => payment.mutate(payerSelection.payer),
+    retryPayment: () => payment.mutate(payment.variables),
+  };
+}
