@@ -23,5 +23,7 @@ for (const [platform, { bundle }] of Object.entries(readExport('metadata.json').
   const devFiles = sources.filter((source) => DEV_FILE_PATTERN.test(source));
   if (devFiles.length > 0) throw new Error(`The ${platform} bundle holds ${devFiles.join(', ')}`);
   const sizeMb = statSync(`${MOBILE_DIRECTORY}/dist/${bundle}`).size / 1e6;
-  console.log(`${platform}: ${sizeMb.toFixed(1)} MB from ${sources.length} modules, none from dev/`);
+  console.log(
+    `${platform}: ${sizeMb.toFixed(1)} MB from ${sources.length} modules, none from dev/`,
+  );
 }

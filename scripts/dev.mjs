@@ -16,7 +16,7 @@ let isStopping = false;
 
 function stopAll() {
   isStopping = true;
-  children.forEach((child) => child.kill('SIGINT'));
+  children.forEach((child) => child.kill('SIGTERM'));
 }
 
 /** Starts a process whose exit stops all the others. */
