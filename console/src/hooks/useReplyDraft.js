@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-const EMPTY_DRAFT = { id: null, body: '' };
+const EMPTY_DRAFT = { body: '' };
 
 /**
- * The unsent reply to `userId`, kept across navigation and reloads. Each edit gets a new message
- * id, so only a retry of the same text is deduplicated. Remount the caller when `userId` changes.
+ * The unsent reply to `userId`, kept across navigation and reloads. Each edit gets a new
+ * idempotency key, so only a retry of the same text is deduplicated. Remount the caller
+ * when `userId` changes.
  */
 export function useReplyDraft(userId) {
   const storageKey = `reinette.replyDraft:${userId}`;
@@ -13,7 +14,7 @@ export function useReplyDraft(userId) {
   );
 
   function setBody(body) {
-    const nextDraft = { id: crypto.randomUUID(), body };
+    const nextDraft = { idempotency_key: crypto.randomUUID(), body };
     sessionStorage.setItem(storageKey, JSON.stringify(nextDraft));
     setDraft(nextDraft);
   }

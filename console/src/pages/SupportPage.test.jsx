@@ -104,7 +104,7 @@ test('clears the field after a reply is sent', async () => {
   expect(getRequests(REPLY_ROUTE)[0].body.body).toBe('Yes');
 });
 
-test('retries a failed reply with the same id and text', async () => {
+test('retries a failed reply with the same idempotency key and text', async () => {
   const { user, getRequests } = renderSupport({ [REPLY_ROUTE]: failNetwork });
   await sendReply(user);
 

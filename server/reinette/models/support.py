@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from reinette.models.accounts import Role
@@ -12,10 +12,14 @@ from reinette.models.base import Table, create_enum_type
 
 class SupportMessage(Table, table=True):
     __tablename__ = "support_message"
-    __table_args__ = (Index(None, "thread_user_id", "sent_at", "id"),)
+    __table_args__ = (
+        UniqueConstraint("thread_user_id", "idempotency_key"),
+        Index(None, "thread_user_id", "sent_at", "id"),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     thread_user_id: UUID = Field(foreign_key="profile.id")
+    idempotency_key: str
     author_id: UUID = Field(foreign_key="profile.id")
     from_role: Role = Field(sa_type=create_enum_type(Role))
     body: str

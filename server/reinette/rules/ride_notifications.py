@@ -7,6 +7,7 @@ from reinette.models.notifications import NotificationKind as Kind
 from reinette.models.rides import Ride, RideEventKind
 
 PARENT_KINDS = {
+    RideEventKind.PAYMENT_FAILED: Kind.PAYMENT_FAILED,
     RideEventKind.CONFIRMED: Kind.CHILD_BOOKED,
     RideEventKind.PICKED_UP: Kind.CHILD_PICKED_UP,
     RideEventKind.COMPLETED: Kind.CHILD_ARRIVED,
@@ -50,6 +51,9 @@ def get_rider_kind(ride: Ride, event: RideEventKind, actor_id: UUID | None) -> K
     match event:
         case RideEventKind.CONFIRMED if ride.booked_by != ride.rider_id:
             return Kind.RIDE_BOOKED
+        case RideEventKind.PAYMENT_FAILED if ride.parent_id:
+            # The card was the parent's.
+            return None
         case RideEventKind.CANCELLED if actor_id == ride.rider_id:
             return None
         case RideEventKind.CANCELLED if actor_id is None:

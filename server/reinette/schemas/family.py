@@ -46,7 +46,7 @@ class ChildResponse(ResponseModel):
     credit_cents: int
     allows_night_rides: bool
     allows_shared_rides: bool
-    is_paired: bool = False
+    paired_at: datetime | None = Field(default=None, description="Null without a paired device.")
     last_ride: ChildRide | None = Field(
         default=None, description="The earliest open ride, or else the ride that ended last."
     )

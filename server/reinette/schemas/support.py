@@ -14,8 +14,11 @@ MAX_MESSAGE_LENGTH = 2000
 
 
 class SupportReplyCreate(RequestModel):
-    id: UUID = Field(
-        default_factory=uuid4, description="A retry with the same id stores the message once."
+    idempotency_key: str = Field(
+        default_factory=lambda: str(uuid4()),
+        min_length=8,
+        max_length=100,
+        description="A retry with the same key stores the message once.",
     )
     body: str = Field(min_length=1, max_length=MAX_MESSAGE_LENGTH)
 
@@ -26,6 +29,7 @@ class SupportMessageCreate(SupportReplyCreate):
 
 class SupportMessageResponse(ResponseModel):
     id: UUID
+    idempotency_key: str
     from_role: Role
     author_first_name: str
     body: str

@@ -128,13 +128,15 @@ async def describe_children(
     session: AsyncSession, children: Sequence[Profile]
 ) -> list[ChildResponse]:
     child_ids = [child.id for child in children]
-    paired_statement = select(UserSession.user_id).where(col(UserSession.user_id).in_(child_ids))
-    paired_ids = set(await session.exec(paired_statement))
+    sessions = await session.exec(
+        select(UserSession).where(col(UserSession.user_id).in_(child_ids))
+    )
+    paired_at_by_child_id = {row.user_id: row.created_at for row in sessions}
     rides_by_child_id = await load_last_rides(session, child_ids)
     return [
         ChildResponse.model_validate(child).model_copy(
             update={
-                "is_paired": child.id in paired_ids,
+                "paired_at": paired_at_by_child_id.get(child.id),
                 "last_ride": rides_by_child_id.get(child.id),
             }
         )

@@ -66,8 +66,8 @@ TEXTS = {
     Kind.PAYMENT_FAILED: NotificationText(
         LocalizedText(en="Payment failed", fr="Le paiement a échoué"),
         LocalizedText(
-            en="Your ride to {dropoff} is not paid yet. Pay another way now to keep it.",
-            fr="Votre trajet vers {dropoff} n’est pas réglé. Payez autrement pour le conserver.",
+            en="The ride to {dropoff} is not paid yet. Pay another way now to keep it.",
+            fr="Le trajet vers {dropoff} n’est pas réglé. Payez autrement pour le conserver.",
         ),
     ),
     Kind.RIDE_EXPIRED: NotificationText(

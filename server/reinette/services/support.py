@@ -10,7 +10,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from reinette.context import AppContext
-from reinette.errors.base import NotFoundError
 from reinette.models.accounts import Profile, Role
 from reinette.models.notifications import NotificationKind
 from reinette.models.rides import Ride
@@ -26,6 +25,7 @@ from reinette.services.live_events import publish_live_event
 from reinette.services.notifications import notify_user
 from reinette.services.pagination import fetch_page
 from reinette.services.rate_limits import RateLimit, enforce_rate_limit
+from reinette.services.ride_access import check_ride_access
 from reinette.services.support_threads import get_thread_user
 
 MESSAGE_LIMIT = RateLimit("support_per_user", max_requests=40, window=timedelta(minutes=10))
@@ -91,12 +91,12 @@ def build_preview(body: str) -> str:
 
 async def check_ride_participant(session: AsyncSession, user: Profile, ride_id: UUID) -> None:
     ride = await session.get(Ride, ride_id)
-    if ride is None or user.id not in (ride.rider_id, ride.parent_id, ride.driver_id):
-        raise NotFoundError
+    if not (ride and ride.driver_id == user.id):
+        check_ride_access(user, ride)
 
 
 async def store_message(session: AsyncSession, message: SupportMessage) -> bool:
-    """Insert `message` and update its thread. Return `False` if its id is already stored."""
+    """Insert `message` and update its thread. Return `False` if its key is already stored."""
     statement = (
         insert(SupportMessage)
         .values(message.model_dump())
@@ -134,12 +134,11 @@ async def update_thread(session: AsyncSession, message: SupportMessage) -> None:
 
 
 async def get_message(session: AsyncSession, message: SupportMessage) -> SupportMessageResponse:
-    """Return the stored version of `message`. An id from another thread is `NotFoundError`."""
-    statement = select_messages(message.thread_user_id).where(SupportMessage.id == message.id)
-    row = (await session.exec(statement)).one_or_none()
-    if row is None:
-        raise NotFoundError
-    return describe_message(*row)
+    """Return the stored version of `message`, which is an earlier one after a retry."""
+    statement = select_messages(message.thread_user_id).where(
+        SupportMessage.idempotency_key == message.idempotency_key
+    )
+    return describe_message(*(await session.exec(statement)).one())
 
 
 def select_messages(thread_user_id: UUID) -> Select[SupportMessage, Profile, str]:
@@ -156,6 +155,7 @@ def describe_message(
 ) -> SupportMessageResponse:
     return SupportMessageResponse(
         id=message.id,
+        idempotency_key=message.idempotency_key,
         from_role=message.from_role,
         author_first_name=author.first_name,
         body=message.body,

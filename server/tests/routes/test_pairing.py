@@ -121,7 +121,7 @@ async def test_unpairing_shows_child_as_not_paired(client, parent, child, unpair
 
     response = await client.get(f"/family/children/{child.id}", headers=parent.headers)
 
-    assert response.json()["is_paired"] is False
+    assert response.json()["paired_at"] is None
 
 
 async def test_unpairing_invalidates_unused_code(client, issue_code, unpair_device):

@@ -9,6 +9,7 @@ from dev.fake_push import INVALID_TOKEN_VALUE, FakePushGateway
 from reinette.context import create_context
 from reinette.gateways.mail import Mail
 from reinette.gateways.push import PushDeliveryError
+from reinette.gateways.smtp import SmtpMailGateway
 from reinette.models.notifications import NotificationKind
 from reinette.services import push
 from reinette.services.outbox import LEASE_DURATION, deliver_due_notifications
@@ -219,3 +220,14 @@ async def test_gateway_error_message_is_not_logged(context, gateways, monkeypatc
 
     assert "failed with OSError" in caplog.text
     assert "device-token" not in caplog.text
+
+
+async def test_markup_and_line_breaks_in_name_stay_text_in_mail(context, gateways):
+    name = "<b>x</b> =1+1\r\nBcc: other@example.com"
+    await create_notification(context, await create_parent(context), rider=name)
+    await deliver_due_notifications(context)
+
+    message = SmtpMailGateway(context.settings)._build_message(gateways.mail.sent[0])
+
+    assert (message.get_content_type(), message["Bcc"]) == ("text/plain", None)
+    assert message.get_content().startswith("<b>x</b> =1+1")
