@@ -1,7 +1,7 @@
-export function createFamilyFakes() {
-  return {};
-}
+import { createFakePush } from '../fakePush';
 
-export function FamilyDebugSection() {
-  return null;
+export { PushSection as FamilyDebugSection } from '../debug-panel/PushSection';
+
+export function createFamilyFakes() {
+  return { push: createFakePush() };
 }

@@ -3,6 +3,7 @@ import { CompleteProfileScreen } from '../screens/auth/complete-profile';
 import { SignInScreen } from '../screens/auth/sign-in';
 import { ChildDetailScreen } from '../screens/family/child-detail';
 import { ChildFormScreen } from '../screens/family/child-form';
+import { ChildRidesScreen } from '../screens/family/child-rides';
 import { PairingCodeScreen } from '../screens/family/pairing-code';
 import { EditProfileScreen } from '../screens/rider/edit-profile';
 import { InboxScreen } from '../screens/rider/inbox';
@@ -39,6 +40,7 @@ const ADULT_SCREENS = {
   TopUp: TopUpScreen,
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
+  ChildRides: ChildRidesScreen,
   ChildMembership: MembershipScreen,
   PairingCode: PairingCodeScreen,
 };
@@ -54,7 +56,7 @@ const SCREENS_BY_ROLE = {
   rider: ADULT_SCREENS,
   parent: ADULT_SCREENS,
   child: CUSTOMER_SCREENS,
-  driver: STAFF_SCREENS,
+  driver: { ...STAFF_SCREENS, Support: SupportScreen },
   operator: STAFF_SCREENS,
 };
 

@@ -1,3 +1,5 @@
+import { createExpoPush } from '../expoPush';
+
 export function createFamilyAdapters() {
-  return {};
+  return { push: createExpoPush() };
 }
