@@ -33,7 +33,7 @@ const RIDE = {
   pickup_label: 'Chantemerle',
   dropoff_label: 'Briançon station',
   scheduled_at: NOW,
-  price_cents: 1400,
+  amount_cents: 1400,
 };
 const REPLY_ROUTE = 'POST /operator/support/threads/camille/messages';
 

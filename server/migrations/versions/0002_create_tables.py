@@ -1072,6 +1072,7 @@ def upgrade() -> None:
         "support_message",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column(
             "from_role",
@@ -1099,6 +1100,11 @@ def upgrade() -> None:
             ["thread_user_id"], ["profile.id"], name=op.f("fk_support_message_thread_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_support_message")),
+        sa.UniqueConstraint(
+            "thread_user_id",
+            "idempotency_key",
+            name=op.f("uq_support_message_thread_user_id_idempotency_key"),
+        ),
     )
     op.create_index(
         op.f("ix_support_message_thread_user_id_sent_at_id"),

@@ -14,14 +14,16 @@ from reinette.services.anonymization import anonymize_profile
 from reinette.services.children import get_own_child, list_own_children
 from reinette.services.credit import lock_profiles, transfer_credit
 from reinette.services.pairing import revoke_child_access
+from reinette.services.trips import lock_schedule
 
 
 async def remove_child(context: AppContext, user: Profile, child_id: UUID) -> None:
     """Close the child's account and move its credit to the parent."""
     now = context.clock.now()
     async with context.database.begin() as session:
+        # A booking holds this lock too, so none can commit between the check and the removal.
+        await lock_schedule(session)
         child = await get_own_child(session, user, child_id)
-        # A booking locks the child to debit it, so none can commit after this check.
         parent = (await lock_profiles(session, user.id, child.id))[user.id]
         if await has_open_ride(session, child.id):
             raise ChildHasOpenRidesError(name=child.name)

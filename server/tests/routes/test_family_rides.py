@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -6,7 +7,7 @@ from tests.factories.driver import book_assigned_ride, cancel_as_rider
 from tests.factories.family import create_child, create_parent
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import add_credit
-from tests.factories.rides import book_ride
+from tests.factories.rides import book_ride, build_booking_body
 
 
 @pytest.fixture
@@ -69,3 +70,16 @@ async def test_support_message_carries_ride_reference(client, context, parent, c
     response = await client.post("/support/messages", json=body, headers=parent.headers)
 
     assert response.json()["ride_reference"] == ride.reference
+
+
+async def test_parallel_removal_and_booking_by_card_do_not_both_succeed(
+    client, context, parent, child
+):
+    body = await build_booking_body(context, parent, rider_id=child.id)
+
+    responses = await asyncio.gather(
+        client.post("/rides", json=body, headers=parent.build_payment_headers()),
+        client.delete(f"/family/children/{child.id}", headers=parent.headers),
+    )
+
+    assert [response.status_code for response in responses] in ([201, 409], [404, 204])

@@ -19,7 +19,7 @@ function RideLink({ ride }) {
         {ride.pickup_label} → {ride.dropoff_label}
       </p>
       <p className="text-xs text-secondary">
-        {ride.reference} · {ride.rider_name} · {formatPrice(ride.price_cents)}
+        {ride.reference} · {ride.rider_name} · {formatPrice(ride.amount_cents)}
       </p>
     </Link>
   );
