@@ -20,8 +20,8 @@ def project_point(point: Point) -> tuple[float, float]:
 
 
 def project_coordinates(lng_lat: ArrayLike) -> NDArray[np.float64]:
-    return np.asarray(lng_lat, dtype=np.float64) * METRES_PER_DEGREE
+    return np.asarray(np.multiply(lng_lat, METRES_PER_DEGREE), dtype=np.float64)
 
 
 def unproject_coordinates(x_y: ArrayLike) -> NDArray[np.float64]:
-    return np.round(np.asarray(x_y, dtype=np.float64) / METRES_PER_DEGREE, OUTPUT_DECIMALS)
+    return np.asarray(np.divide(x_y, METRES_PER_DEGREE), dtype=np.float64).round(OUTPUT_DECIMALS)

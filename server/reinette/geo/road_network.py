@@ -56,7 +56,9 @@ class Traversal(NamedTuple):
     @property
     def line(self) -> shapely.Geometry:
         if self.share < 1:
-            return substring(self.edge.line, self.start_fraction, self.end_fraction, True)
+            return substring(
+                self.edge.line, self.start_fraction, self.end_fraction, normalized=True
+            )
         return self.edge.line if self.end_fraction else self.edge.line.reverse()
 
 
@@ -73,7 +75,9 @@ def trace_path(path: Sequence[Traversal]) -> list[Point]:
     """Return the simplified line of `path`."""
     coordinates = shapely.get_coordinates([traversal.line for traversal in path])
     if len(coordinates) > 2:
-        simplified = shapely.LineString(coordinates).simplify(LINE_TOLERANCE_M, False)
+        simplified = shapely.LineString(coordinates).simplify(
+            LINE_TOLERANCE_M, preserve_topology=False
+        )
         coordinates = shapely.get_coordinates(simplified)
     return [Point(lat, lng) for lng, lat in unproject_coordinates(coordinates).tolist()]
 
@@ -123,9 +127,10 @@ class RoadNetwork:
         return Snap(edge, fraction, edge.line.distance(position))
 
     def _calculate_tree(self, source: int) -> ShortestPathTree:
-        return ShortestPathTree(
-            *dijkstra(self._cost_matrix, indices=source, return_predecessors=True)
+        costs, predecessors = dijkstra(
+            self._cost_matrix, indices=[source], return_predecessors=True
         )
+        return ShortestPathTree(costs[0], predecessors[0])
 
     def _list_traversals(self, source: int, target: int) -> list[Traversal]:
         predecessors = self._get_tree(source).predecessors

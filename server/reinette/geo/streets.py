@@ -7,8 +7,12 @@ from typing import NamedTuple
 from reinette.geo.address_query import HouseNumber, normalize_suffix
 from reinette.geo.locations import Location, LocationKind, ServedAddress, format_address
 
-OTHER_SUFFIX_COST = 0.6
+# "12" or "12 b" typed for "12 bis".
+INCOMPLETE_SUFFIX_COST = 0.6
 UNKNOWN_NUMBER_COST = 0.7
+# Above the cost of a typo, because a stray letter after a known number is likelier to be one.
+UNKNOWN_SUFFIX_COST = 1.1
+OTHER_SUFFIX_COST = 1.3
 
 
 class ScoredLocation(NamedTuple):
@@ -38,12 +42,14 @@ class Street:
         # The name keeps the typed number, which the driver needs.
         name = format_address(number, suffix, self.name)
         estimate = Location(LocationKind.STREET, name, self.commune, nearest.point)
-        # A typed suffix is never silently replaced by another.
-        sibling_cost = UNKNOWN_NUMBER_COST + OTHER_SUFFIX_COST if suffix else OTHER_SUFFIX_COST
-        return [
-            ScoredLocation(UNKNOWN_NUMBER_COST, estimate),
-            *(ScoredLocation(sibling_cost, convert_address(address)) for address in siblings),
+        results = [
+            ScoredLocation(UNKNOWN_SUFFIX_COST if siblings else UNKNOWN_NUMBER_COST, estimate)
         ]
+        for address in siblings:
+            is_incomplete = normalize_suffix(address.suffix).startswith(suffix)
+            cost = INCOMPLETE_SUFFIX_COST if is_incomplete else OTHER_SUFFIX_COST
+            results.append(ScoredLocation(cost, convert_address(address)))
+        return results
 
 
 def convert_address(address: ServedAddress) -> Location:

@@ -52,7 +52,7 @@ class Vocabulary:
         return Term(costs_by_word, get_unmatched_cost(typed_word))
 
     def list_respacings(self, words: list[str]) -> Iterator[list[str]]:
-        """Yield the known readings of `words` in which one space was lost, added or moved."""
+        """Yield the readings of `words` in which one space was lost, added, moved or mistyped."""
         for index, word in enumerate(words):
             for word_count, text in ((1, word), (2, "".join(words[index : index + 2]))):
                 typed_words = words[index : index + word_count]
@@ -65,8 +65,10 @@ class Vocabulary:
         if text in self._word_set:
             yield [text]
         for length in range(1, len(text)):
-            if text[:length] in self._word_set and text[length:] in self._word_set:
-                yield [text[:length], text[length:]]
+            # The second tail drops a letter that was typed instead of the space.
+            for tail in (text[length:], text[length + 1 :]):
+                if text[:length] in self._word_set and tail in self._word_set:
+                    yield [text[:length], tail]
 
     def _list_completions(self, prefix: str) -> Iterator[str]:
         following_words = self._sorted_words[bisect_left(self._sorted_words, prefix) :]

@@ -7,6 +7,7 @@ from typing import NamedTuple
 import numpy as np
 import shapely
 from shapely.geometry import mapping
+from shapely.geometry.base import BaseGeometry
 
 from reinette.context import AppContext
 from reinette.geo.area import Area
@@ -40,12 +41,12 @@ class MapPayload(NamedTuple):
     etag: str
 
 
-def convert_to_geojson(projected_geometry: shapely.Geometry) -> Geometry:
+def convert_to_geojson(projected_geometry: BaseGeometry) -> Geometry:
     geometry = shapely.transform(projected_geometry, unproject_coordinates)
     return Geometry.model_validate(mapping(geometry))
 
 
-def build_road_geometry(area: Area, road_class: RoadClass, extent: shapely.Geometry) -> Geometry:
+def build_road_geometry(area: Area, road_class: RoadClass, extent: BaseGeometry) -> Geometry:
     lines = [edge.line for edge in area.network.edges if edge.road_class is road_class]
     visible_lines = [line for line in lines if extent.intersects(line)]
     merged = shapely.line_merge(shapely.MultiLineString(visible_lines))
