@@ -98,7 +98,7 @@ class VehicleSimulator:
             await self._serve_stop(stop, step_interval_s)
 
     async def submit_action(self, ride_id: UUID, kind: DriverActionKind) -> None:
-        request = DriverActionRequest(id=uuid4(), kind=kind)
+        request = DriverActionRequest(id=str(uuid4()), kind=kind)
         await submit_driver_action(self._context, self._driver_id, ride_id, request)
 
     async def _send_position(self, stop: Stop, point: Point, heading: int) -> bool:

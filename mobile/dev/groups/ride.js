@@ -1,7 +1,5 @@
+export { DriveSection as RideDebugSection } from '../debug-panel/DriveSection';
+
 export function createRideFakes() {
   return {};
-}
-
-export function RideDebugSection() {
-  return null;
 }

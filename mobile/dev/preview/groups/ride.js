@@ -1,3 +1,6 @@
+import { createPreviewBackgroundLocation } from '../backgroundLocation';
+import { previewSharing } from '../sharing';
+
 export function createRidePreviewAdapters() {
-  return {};
+  return { backgroundLocation: createPreviewBackgroundLocation(), sharing: previewSharing };
 }

@@ -1,3 +1,6 @@
+import { backgroundLocation } from '../backgroundLocation';
+import { sharing } from '../sharing';
+
 export function createRideAdapters() {
-  return {};
+  return { backgroundLocation, sharing };
 }

@@ -1,0 +1,100 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { createStyles, useTheme } from '../../styles/theme';
+import { Column, Row } from '../Layout';
+import { Touchable } from '../Touchable';
+import { AreaMap } from './AreaMap';
+
+const HANDLE_HEIGHT = 24;
+const TOOLBAR_HEIGHT = 64;
+// The map keeps this height under the toolbar while the sheet is collapsed.
+const MIN_MAP_HEIGHT = 96;
+
+/**
+ * A full-screen map under a sheet. Collapsed, the sheet fits `summary`; expanded, it also shows
+ * `children`. `toolbar` floats over the top of the map. `mapProps` go to `AreaMap`.
+ */
+export function RouteScreen({ mapProps, toolbar, summary, children }) {
+  const { t } = useTranslation();
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const sheetRef = useRef(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [screenHeight, handleScreenLayout] = useLayoutHeight();
+  const [summaryHeight, handleSummaryLayout] = useLayoutHeight();
+
+  const bottomPadding = { paddingBottom: Math.max(hasTabBar ? 0 : insets.bottom, spacing.md) };
+  const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
+  const expandedHeight = Math.max(screenHeight - toolbarBottom, HANDLE_HEIGHT + MIN_MAP_HEIGHT);
+  const collapsedHeight = Math.min(HANDLE_HEIGHT + summaryHeight, expandedHeight - MIN_MAP_HEIGHT);
+
+  return (
+    <View style={styles.screen} onLayout={handleScreenLayout}>
+      <AreaMap {...mapProps} padding={{ top: toolbarBottom, bottom: collapsedHeight }} />
+      <Row justify="space-between" style={[styles.toolbar, { top: insets.top }]}>
+        {toolbar}
+      </Row>
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={[collapsedHeight, expandedHeight]}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        handleComponent={null}
+        backgroundComponent={null}
+        // By default the sheet is one "slider" element, which hides its content from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onChange={(index) => setIsExpanded(index > 0)}
+      >
+        <View style={styles.sheet}>
+          <Touchable
+            aria-label={t('rideStatus.details.toggle')}
+            aria-expanded={isExpanded}
+            hitSlop={{ bottom: spacing.xl }}
+            style={styles.handle}
+            onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : 1)}
+          >
+            <View style={styles.grip} />
+          </Touchable>
+          <BottomSheetScrollView>
+            <Column gap="md" style={[styles.section, bottomPadding]} onLayout={handleSummaryLayout}>
+              {summary}
+            </Column>
+            <Column gap="lg" style={[styles.section, bottomPadding]}>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  screen: { flex: 1, overflow: 'hidden' },
+  toolbar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    height: TOOLBAR_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    ...shadows.sheet,
+    flex: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
+  section: { paddingHorizontal: spacing.lg },
+}));
