@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
+import { addDriverSync } from '../src/services/driver/driverSync';
 import { DebugPanel } from './debug-panel';
 import { createDevClock } from './devClock';
 import { createBookingFakes } from './groups/booking';
@@ -8,14 +9,14 @@ import { createMoneyFakes } from './groups/money';
 import { createRideFakes } from './groups/ride';
 
 export function registerDevApp(platformAdapters) {
-  const adapters = {
+  const adapters = addDriverSync({
     ...platformAdapters,
     clock: createDevClock(platformAdapters.server.baseUrl),
     ...createBookingFakes(platformAdapters),
     ...createFamilyFakes(platformAdapters),
     ...createMoneyFakes(platformAdapters),
     ...createRideFakes(platformAdapters),
-  };
+  });
   registerRootComponent(() => (
     <App adapters={adapters}>
       <DebugPanel />

@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigationRef';
+import { addDriverSync } from '../src/services/driver/driverSync';
 import { SESSION_TOKEN } from './groups/accounts';
 import { createInMemoryServer } from './inMemoryServer';
 import { createTestAdapters } from './testAdapters';
@@ -37,10 +38,10 @@ export async function renderApp({
   adapters: adapterOverrides,
 } = {}) {
   jest.setSystemTime(now);
-  const adapters = {
+  const adapters = addDriverSync({
     ...createTestAdapters({ server, token, isOnline, initialUrl }),
     ...adapterOverrides,
-  };
+  });
   render(<App adapters={adapters} />);
   await settleApp();
   if (route) await navigateTo(...route);

@@ -19,7 +19,8 @@ export function DriveSection({ onClose }) {
   return (
     <DebugSection title="Drive a vehicle">
       <Text variant="caption" color="textSecondary">
-        Book a ride, then choose it here. It is assigned and driven to its end at 20 times the speed.
+        Book a ride, then choose it here. It is assigned and driven to its end at 20 times the
+        speed.
       </Text>
       <ErrorNotice error={rides.error ?? drive.error} />
       {rides.data?.map((ride) => (

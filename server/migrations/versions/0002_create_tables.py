@@ -779,7 +779,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_ride_trip_id"), "ride", ["trip_id"], unique=False)
     op.create_table(
         "driver_action",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
         sa.Column("ride_id", sa.Uuid(), nullable=False),
         sa.Column(

@@ -72,3 +72,8 @@ export function createDriverSync({ backgroundLocation, clock, server, tokenStore
     },
   };
 }
+
+/** Returns `adapters` with `driverSync`, for an entry point to pass to `App`. */
+export function addDriverSync(adapters) {
+  return { ...adapters, driverSync: createDriverSync(adapters) };
+}

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Row } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/connectivity';
+import { describeRideReceipt, useShareDocument } from '../../../../hooks/documents';
 import { useProfile } from '../../../../hooks/profile';
-import { useOpenReceipt } from '../../../../hooks/receipts';
 import { useShareRide } from '../../../../hooks/rideStatus';
 import { useStartBooking } from '../../../../hooks/useStartBooking';
 import { formatPrice } from '../../../../i18n/format';
@@ -18,7 +18,7 @@ export function RideActions({ ride }) {
   const isChild = useProfile().role === 'child';
   const { bookAgain, bookReturn } = useStartBooking();
   const shareRide = useShareRide(ride);
-  const openReceipt = useOpenReceipt();
+  const shareReceipt = useShareDocument();
   const [isCancelling, setIsCancelling] = useState(false);
   const hasEnded = ride.ended_at !== null;
   const isUnpaid = ride.state === 'requested';
@@ -26,7 +26,7 @@ export function RideActions({ ride }) {
 
   return (
     <>
-      <ErrorNotice error={shareRide.error ?? openReceipt.error} />
+      <ErrorNotice error={shareRide.error ?? shareReceipt.error} />
       {isUnpaid && ride.payment_status === 'declined' && (
         <Button
           label={t('rideStatus.actions.pay', { price: formatPrice(ride.price_cents) })}
@@ -56,11 +56,9 @@ export function RideActions({ ride }) {
           <RoundAction
             icon="receipt-long"
             label={t('rideStatus.actions.receipt')}
-            isLoading={openReceipt.isPending}
+            isLoading={shareReceipt.isPending}
             isDisabled={!isOnline}
-            onPress={() =>
-              openReceipt.mutate({ path: `/rides/${ride.id}/receipt`, name: ride.reference })
-            }
+            onPress={() => shareReceipt.mutate(describeRideReceipt(ride))}
           />
         )}
         {['confirmed', 'picked_up', 'completed'].includes(ride.state) && (

@@ -1,6 +1,6 @@
 import { api } from './apiClient';
 
-/** Resolves to the bytes of the PDF at `path`. */
-export async function fetchReceipt(path) {
+/** Resolves to the bytes of the file at `path`. */
+export async function fetchDocument(path) {
   return new Uint8Array(await api.get(path, { responseType: 'arraybuffer' }));
 }
