@@ -16,13 +16,13 @@ CONFLICT_EXPLANATIONS = {
         en="it is off duty at that time", fr="il n’est pas en service à cette heure"
     ),
     Conflict.OTHER_TRIP: LocalizedText(
-        en="it has another trip at that time", fr="il a un autre trajet à cette heure"
+        en="it has another trip at that time", fr="il a une autre course à cette heure"
     ),
     Conflict.PICKUP_UNREACHABLE: LocalizedText(
         en="it cannot reach the pickup in time", fr="il ne peut pas arriver à temps au départ"
     ),
     Conflict.NEXT_TRIP_UNREACHABLE: LocalizedText(
-        en="it would be late for its next trip", fr="il serait en retard pour son trajet suivant"
+        en="it would be late for its next trip", fr="il serait en retard pour sa course suivante"
     ),
 }
 
@@ -52,7 +52,7 @@ class VehicleDoesNotFitError(RefusalError):
     code = "vehicle_does_not_fit"
     message = LocalizedText(
         en="This vehicle cannot take this trip: {explanation}.",
-        fr="Ce véhicule ne peut pas assurer ce trajet : {explanation}.",
+        fr="Ce véhicule ne peut pas assurer cette course : {explanation}.",
     )
 
     def render_message(self, language: Language) -> str:
@@ -64,7 +64,7 @@ class TripAlreadyAssignedError(RefusalError):
     code = "trip_already_assigned"
     message = LocalizedText(
         en="This trip has just been assigned to another vehicle.",
-        fr="Ce trajet vient d’être attribué à un autre véhicule.",
+        fr="Cette course vient d’être attribuée à un autre véhicule.",
     )
 
 
@@ -74,7 +74,7 @@ class RidesAffectedError(RefusalError):
     code = "rides_affected"
     message = LocalizedText(
         en="After this change, the vehicle could not serve some booked rides.",
-        fr="Après cette modification, le véhicule ne pourrait plus assurer certains trajets.",
+        fr="Après cette modification, le véhicule ne pourrait plus assurer certaines courses.",
     )
 
 
@@ -98,5 +98,5 @@ class PassengersOnBoardError(RefusalError):
     code = "passengers_on_board"
     message = LocalizedText(
         en="Passengers are on board. Wait until they are dropped off, or cancel their ride.",
-        fr="Des passagers sont à bord. Attendez leur dépose ou annulez leur trajet.",
+        fr="Des passagers sont à bord. Attendez leur dépose ou annulez leur course.",
     )

@@ -31,6 +31,7 @@ class OpenTrip(NamedTuple):
     plan: TripPlan
     is_assigned: bool
     has_passengers_on_board: bool
+    is_declined: bool = False
 
 
 def locate_vehicle(
@@ -60,7 +61,7 @@ def project_trips(
     previous = Block(EPOCH, now, location.point, location.point, BlockKind.PAST)
     blocks = [previous]
     for trip in trips:
-        block = create_trip_block(trip.plan, trip.id)
+        block = create_trip_block(trip.plan, trip.id, not (trip.is_assigned or trip.is_declined))
         if trip.has_passengers_on_board:
             block = block._replace(ends_at=estimate_trip_end(routing, trip.plan, location, now))
         elif not trip.is_assigned and trip.plan.ends_at <= now:

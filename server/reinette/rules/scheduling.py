@@ -36,6 +36,8 @@ class Block(NamedTuple):
     end: Point
     kind: BlockKind
     trip_id: UUID | None = None
+    # The plan of a trip that a booking may move to another vehicle.
+    movable_plan: TripPlan | None = None
 
 
 class VehicleSchedule(NamedTuple):
@@ -54,6 +56,14 @@ class Gap(NamedTuple):
     next: Block
 
 
+class Displacement(NamedTuple):
+    """Moving the trip `trip_id` makes room on `freed_vehicle_id`."""
+
+    freed_vehicle_id: UUID
+    trip_id: UUID
+    target_vehicle_id: UUID
+
+
 class Conflict(StrEnum):
     OUT_OF_SERVICE = "out_of_service"
     TOO_FEW_SEATS = "too_few_seats"
@@ -68,8 +78,11 @@ def create_off_duty_block(period: Period, base: Point) -> Block:
     return Block(period.starts_at, period.ends_at, base, base, BlockKind.OFF_DUTY)
 
 
-def create_trip_block(plan: TripPlan, trip_id: UUID) -> Block:
-    return Block(plan.starts_at, plan.ends_at, plan.start, plan.end, BlockKind.TRIP, trip_id)
+def create_trip_block(plan: TripPlan, trip_id: UUID, is_movable: bool = False) -> Block:
+    movable_plan = plan if is_movable else None
+    return Block(
+        plan.starts_at, plan.ends_at, plan.start, plan.end, BlockKind.TRIP, trip_id, movable_plan
+    )
 
 
 def sort_blocks(blocks: Iterable[Block]) -> list[Block]:
@@ -182,6 +195,24 @@ def choose_vehicle(
         key=lambda schedule: (calculate_added_empty_m(routing, schedule, plan), schedule.seats),
         default=None,
     )
+
+
+def find_displacement(
+    routing: Routing, schedules: Sequence[VehicleSchedule], plan: TripPlan, window: Period
+) -> Displacement | None:
+    """Return a move of one trip that starts in `window`, after which `plan` is feasible."""
+    for schedule in schedules:
+        other_schedules = [item for item in schedules if item is not schedule]
+        for block in find_gap(schedule, plan.starts_at):
+            if (
+                block.trip_id
+                and block.movable_plan
+                and window.starts_at <= block.starts_at <= window.ends_at
+                and not find_conflict(routing, remove_trips(schedule, block.trip_id), plan)
+                and (target := choose_vehicle(routing, other_schedules, block.movable_plan))
+            ):
+                return Displacement(schedule.vehicle_id, block.trip_id, target.vehicle_id)
+    return None
 
 
 def round_up(instant: datetime, step: timedelta) -> datetime:

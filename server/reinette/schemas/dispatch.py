@@ -60,7 +60,13 @@ class TripToAssign(TripSummary):
     suggestion: VehicleOption | None
 
 
+class TripDriver(ResponseModel):
+    name: str
+    phone: str | None
+
+
 class TripDetail(TripSummary):
+    driver: TripDriver | None = Field(description="Set once the trip is assigned.")
     route_line: list[tuple[float, float]] = Field(description="GeoJSON order: [lng, lat].")
     options: list[VehicleOption] = Field(description="Every vehicle in service, best first.")
 
@@ -80,7 +86,6 @@ class BoardVehicle(ResponseModel):
     id: UUID
     name: str
     driver_first_name: str | None
-    driver_phone: str | None
     position: BoardPosition | None = Field(description="Null after a long idle time.")
     trips: list[TripSummary] = Field(description="The open trips in the timeline's window.")
     off_duty_periods: list[BoardPeriod]

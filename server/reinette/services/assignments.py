@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from reinette.context import AppContext
@@ -24,7 +24,7 @@ from reinette.rules.ride_states import RideState
 from reinette.rules.scheduling import VehicleSchedule
 from reinette.rules.service_hours import Period
 from reinette.rules.trip_plans import Routing, StopTimes
-from reinette.schemas.dispatch import AssignmentRequest, TripDetail
+from reinette.schemas.dispatch import AssignmentRequest, TripDetail, TripDriver
 from reinette.services import trips
 from reinette.services.area import get_area
 from reinette.services.audit import record_audit_entry
@@ -50,6 +50,12 @@ async def load_vehicle_names(session: AsyncSession) -> dict[UUID, str]:
     return dict((await session.exec(select(Vehicle.id, Vehicle.name))).all())
 
 
+async def find_assigned_driver(session: AsyncSession, trip: Trip) -> Profile | None:
+    statement = select(Profile).join(Ride, col(Ride.driver_id) == Profile.id)
+    is_open = col(Ride.ended_at).is_(None)
+    return (await session.exec(statement.where(Ride.trip_id == trip.id, is_open))).first()
+
+
 async def get_trip_detail(context: AppContext, trip_id: UUID) -> TripDetail:
     routing, now = (await get_area(context)).routing, context.clock.now()
     async with context.database.read() as session:
@@ -58,11 +64,13 @@ async def get_trip_detail(context: AppContext, trip_id: UUID) -> TripDetail:
             raise NotFoundError
         schedules = await load_schedules_for_trips(session, routing, [trip], now)
         vehicle_names = await load_vehicle_names(session)
+        driver = await find_assigned_driver(session, trip)
     booked_trip = convert_to_booked_trip(trip)
     options = [assignment.evaluate_vehicle(routing, item, booked_trip) for item in schedules]
     line = routing.get_line(booked_trip.plan.start, booked_trip.plan.end)
     return TripDetail(
         **dict(summaries[trip_id]),
+        driver=TripDriver.model_validate(driver) if driver else None,
         route_line=[(point.lng, point.lat) for point in line],
         options=[
             describe_option(option, trip, vehicle_names[option.vehicle_id])

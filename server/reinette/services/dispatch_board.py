@@ -170,7 +170,6 @@ async def load_board_vehicles(
             id=vehicle.id,
             name=vehicle.name,
             driver_first_name=driver.first_name if driver else None,
-            driver_phone=driver.phone if driver else None,
             position=BoardPosition.model_validate(position) if position else None,
             trips=[trip for trip in trips if trip.vehicle_id == vehicle.id],
             off_duty_periods=list_off_duty_periods(schedules, vehicle.id, timeline),

@@ -102,7 +102,7 @@ async def load_driver_conflicts(session: AsyncSession, now: datetime) -> list[Di
             DriverAction.outcome == DriverActionOutcome.CONFLICT,
             DriverAction.received_at > now - DRIVER_CONFLICT_LIFETIME,
         )
-        .distinct(col(Ride.id))
+        .distinct()
         .limit(MAX_DRIVER_CONFLICT_COUNT)
     )
     return [

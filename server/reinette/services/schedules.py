@@ -47,7 +47,8 @@ TRIPS_STATEMENT = text("""
         passengers, ski_count, assigned_at IS NOT NULL,
         assigned_at IS NOT NULL AND (
             SELECT bool_or(state = 'picked_up') FROM ride WHERE trip_id = trip.id
-        )
+        ),
+        declined_vehicle_ids <> '{}'
     FROM vehicle, LATERAL (
         (SELECT * FROM open_trip WHERE vehicle_id = vehicle.id AND starts_at < :starts_at
             ORDER BY starts_at DESC LIMIT 1)
@@ -70,19 +71,13 @@ async def load_open_trips(
         TRIPS_STATEMENT, {**window._asdict(), "ignored_trip_ids": list(ignored_trip_ids)}
     )
     trips_by_vehicle_id = defaultdict(list)
-    for (
-        vehicle_id,
-        trip_id,
-        starts_at,
-        ends_at,
-        *ends,
-        passengers,
-        skis,
-        is_assigned,
-        is_loaded,
-    ) in rows:
-        plan = TripPlan(starts_at, ends_at, Point(*ends[:2]), Point(*ends[2:]), passengers, skis)
-        trips_by_vehicle_id[vehicle_id].append(OpenTrip(trip_id, plan, is_assigned, is_loaded))
+    for vehicle_id, trip_id, *columns in rows:
+        starts_at, ends_at, start_lat, start_lng, end_lat, end_lng, passengers, ski_count = columns[
+            :8
+        ]
+        start, end = Point(start_lat, start_lng), Point(end_lat, end_lng)
+        plan = TripPlan(starts_at, ends_at, start, end, passengers, ski_count)
+        trips_by_vehicle_id[vehicle_id].append(OpenTrip(trip_id, plan, *columns[8:]))
     return trips_by_vehicle_id
 
 

@@ -1,7 +1,7 @@
 """The search for a vehicle and a time that serve a request. It changes nothing."""
 
 from collections.abc import Callable
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -44,6 +44,8 @@ class Slot:
     # The trip to join, or None for a new trip.
     trip_id: UUID | None = None
     partner_stops_by_ride_id: dict[UUID, StopTimes] = field(default_factory=dict)
+    # The move of another trip that frees the vehicle.
+    displacement: scheduling.Displacement | None = None
 
 
 def create_ride_request(ride: Ride) -> RideRequest:
@@ -74,8 +76,18 @@ async def find_slot(
     if vehicle := scheduling.choose_vehicle(routing, schedules, plan):
         return create_solo_slot(vehicle.vehicle_id, plan)
     reject_oversized_party(schedules, plan)
+    window = create_search_window(plan, SEARCH_RADII[0], now)
+    schedules = await load_schedules(session, routing, window, now)
+    if displacement := scheduling.find_displacement(routing, schedules, plan, window):
+        return replace(
+            create_solo_slot(displacement.freed_vehicle_id, plan), displacement=displacement
+        )
     times = await find_alternative_times(session, routing, plan, now, is_time_allowed)
     raise NoVehicleAvailableError(alternative_times=times)
+
+
+def create_search_window(plan: TripPlan, radius: timedelta, now: datetime) -> Period:
+    return Period(max(now, plan.starts_at - radius), plan.starts_at + radius)
 
 
 def create_solo_slot(vehicle_id: UUID, plan: TripPlan) -> Slot:
@@ -118,7 +130,7 @@ async def find_alternative_times(
     is_time_allowed: Callable[[datetime], bool],
 ) -> list[datetime]:
     for radius in SEARCH_RADII:
-        window = Period(max(now, plan.starts_at - radius), plan.starts_at + radius)
+        window = create_search_window(plan, radius, now)
         schedules = await load_offer_schedules(session, routing, window, now)
         times = scheduling.find_alternative_times(routing, schedules, plan, window, is_time_allowed)
         if times:

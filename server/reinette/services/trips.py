@@ -89,6 +89,9 @@ def set_stop_times(session: AsyncSession, ride: Ride, stops: StopTimes) -> None:
 async def reserve_slot(session: AsyncSession, slot: Slot, ride: Ride, now: datetime) -> None:
     """Put `ride` on the trip of `slot`. Add a new `ride` to the session only afterwards."""
     await release_ride_from_trip(session, ride, now)
+    if slot.displacement:
+        displaced_trip = await session.get_one(Trip, slot.displacement.trip_id)
+        move_trip(displaced_trip, slot.displacement.target_vehicle_id)
     if slot.trip_id is None:
         trip = Trip(vehicle_id=slot.vehicle_id, **convert_to_trip_fields(slot.plan))
         session.add(trip)

@@ -140,3 +140,12 @@ def test_every_alternative_is_feasible(requested_plans, plan):
     times = find_alternatives(schedule, plan)
 
     assert [find_conflict(ROAD, schedule, plan.move_to(time)) for time in times] == [None] * 3
+
+
+def test_displacement_needs_another_vehicle_for_the_moved_trip():
+    block = scheduling.create_trip_block(build_plan(60), uuid4(), is_movable=True)
+    schedule = build_schedule()
+    schedule.blocks.append(block)
+    other = build_schedule(build_plan(65))
+
+    assert scheduling.find_displacement(ROAD, [schedule, other], build_plan(60), DAY) is None
