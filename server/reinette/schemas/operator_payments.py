@@ -1,7 +1,5 @@
 """Payments as operators see them."""
 
-from datetime import date
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -9,22 +7,18 @@ from pydantic import Field
 from reinette.models.memberships import PlanCode
 from reinette.models.payments import PaymentPurpose
 from reinette.schemas.base import PageQuery, Reason, RequestModel, ResponseModel
+from reinette.schemas.list_filters import DateRangeFilter
 from reinette.schemas.payments import PaymentSummary
 
 MAX_REFUND_CENTS = 1_000_000
 
-FilterDate = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2100, 1, 1))]
 
-
-class PaymentFilter(RequestModel):
-    # A ride reference, or part of a customer's name.
+class PaymentFilter(DateRangeFilter):
+    # A ride reference, or part of a customer's name, e-mail or phone number.
     search: str = Field(default="", max_length=80)
     purpose: PaymentPurpose | None = None
     # Only the payments with a gateway call that the provider refused.
     has_failed_operation: bool = False
-    # Local dates, both inclusive.
-    from_date: FilterDate | None = None
-    to_date: FilterDate | None = None
 
 
 class PaymentQuery(PaymentFilter, PageQuery):

@@ -1,6 +1,5 @@
 """The operators' list of payments and its totals."""
 
-from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement
@@ -21,6 +20,7 @@ from reinette.schemas.operator_payments import (
     PaymentOverview,
     PaymentQuery,
 )
+from reinette.services.list_filters import build_date_condition, build_profile_condition
 from reinette.services.pagination import SortKey, fetch_page
 from reinette.services.refunds import get_refundable_cents
 
@@ -55,21 +55,14 @@ async def build_payment_statement(
         statement = statement.where(Payment.purpose == filters.purpose)
     if filters.has_failed_operation:
         statement = statement.where(HAS_FAILED_OPERATION)
-    if filters.from_date:
-        statement = statement.where(Payment.created_at >= to_utc_instant(filters.from_date))
-    if filters.to_date:
-        end = to_utc_instant(filters.to_date + timedelta(days=1))
-        statement = statement.where(Payment.created_at < end)
-    return statement
+    return statement.where(build_date_condition(col(Payment.created_at), filters))
 
 
 async def build_search_condition(session: AsyncSession, search: str) -> ColumnElement[bool]:
     reference = search.replace(" ", "").upper()
     if ride_id := (await session.exec(select(Ride.id).where(Ride.reference == reference))).first():
         return col(Payment.ride_id) == ride_id
-    pattern = "%" + search.replace("\\", "\\\\").replace("%", r"\%").replace("_", r"\_") + "%"
-    has_name = func.normalize_text(Profile.name).like(func.normalize_text(pattern))
-    return col(Payment.user_id).in_(select(Profile.id).where(has_name))
+    return col(Payment.user_id).in_(select(Profile.id).where(build_profile_condition(search)))
 
 
 async def list_payments(context: AppContext, query: PaymentQuery) -> Page[OperatorPayment]:

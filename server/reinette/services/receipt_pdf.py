@@ -43,6 +43,8 @@ def render_receipts(receipts: Sequence[Receipt]) -> bytes:
     pdf.add_font("sans", "B", FONT_DIRECTORY / "DejaVuSans-Bold.ttf")
     pdf.add_font("cjk", fname=FONT_DIRECTORY / "DroidSansFallback.ttf")
     pdf.set_fallback_fonts(["cjk"], exact_match=False)
+    # By default fpdf2 replaces "{nb}" in any text with the page count.
+    pdf.alias_nb_pages(None)
     pdf.set_margin(MARGIN)
     pdf.set_title(f"Reinette {receipts[0].number}")
     pdf.set_creation_date(receipts[-1].issued_at)

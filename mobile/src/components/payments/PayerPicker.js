@@ -4,8 +4,8 @@ import { Column, Notice, QueryState, SkeletonCards, SwitchRow, Text } from '..';
 import { useProfile } from '../../hooks/profile';
 import { formatPrice } from '../../i18n/format';
 import { CardEntrySheet } from './CardEntrySheet';
-import { formatCard } from './formatCard';
 import { PayerOption } from './PayerOption';
+import { formatCard } from './formatCard';
 
 function CreditOption({ selection, isDisabled }) {
   const { t } = useTranslation();
