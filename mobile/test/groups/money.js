@@ -8,6 +8,7 @@ import {
   buildMembership,
   buildMembershipStatus,
 } from '../fixtures/money';
+import { RECEIPT_BYTES } from './ride';
 
 export function createMoneyAdapters() {
   return { billing: apiBilling, CardForm: TestCardForm };
@@ -64,6 +65,7 @@ export const moneyRoutes = {
   'GET /wallet/entries': ({ state }) => ({ items: state.creditEntries, next_cursor: null }),
   'POST /wallet/topups': topUpCredit,
   'POST /family/topups': topUpCredit,
+  'GET /payments/{payment_id}/receipt': () => RECEIPT_BYTES,
   'GET /plans': ({ state }) => state.plans,
   'GET /memberships': ({ state }) => state.membershipStatus,
   'GET /memberships/payments/unredeemed': ({ state }) => state.unredeemedPayment,

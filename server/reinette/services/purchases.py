@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from reinette.context import AppContext
 from reinette.errors.payments import (
+    AccountClosedError,
     IdempotencyKeyReusedError,
     PaymentDeclinedError,
     PaymentPendingError,
@@ -31,7 +32,10 @@ async def lock_purchase(
     session: AsyncSession, user: Profile, beneficiary: Profile, idempotency_key: str
 ) -> Payment | None:
     """Serialise the purchases of both profiles. Return the earlier payment of a repeated key."""
-    await lock_profiles(session, user.id, beneficiary.id)
+    profiles = await lock_profiles(session, user.id, beneficiary.id)
+    # A deletion may have committed since the request was authenticated.
+    if any(profile.deleted_at for profile in profiles.values()):
+        raise AccountClosedError
     statement = select(Payment).where(
         Payment.user_id == user.id,
         Payment.idempotency_key == idempotency_key,

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from pathlib import Path
+from unicodedata import east_asian_width
 
 from fpdf import FPDF
 
@@ -41,10 +42,12 @@ def render_receipts(receipts: Sequence[Receipt]) -> bytes:
     pdf = FPDF(format="A4")
     pdf.add_font("sans", fname=FONT_DIRECTORY / "DejaVuSans.ttf")
     pdf.add_font("sans", "B", FONT_DIRECTORY / "DejaVuSans-Bold.ttf")
-    pdf.add_font("cjk", fname=FONT_DIRECTORY / "DroidSansFallback.ttf")
-    pdf.set_fallback_fonts(["cjk"], exact_match=False)
+    # This font takes longer to load than the rest of the rendering.
+    if any(has_cjk_character(str(receipt.content)) for receipt in receipts):
+        pdf.add_font("cjk", fname=FONT_DIRECTORY / "DroidSansFallback.ttf")
+        pdf.set_fallback_fonts(["cjk"], exact_match=False)
     # By default fpdf2 replaces "{nb}" in any text with the page count.
-    pdf.alias_nb_pages(None)
+    pdf.alias_nb_pages("")
     pdf.set_margin(MARGIN)
     pdf.set_title(f"Reinette {receipts[0].number}")
     pdf.set_creation_date(receipts[-1].issued_at)
@@ -55,6 +58,10 @@ def render_receipts(receipts: Sequence[Receipt]) -> bytes:
         draw_parties(pdf, content)
         draw_amounts(pdf, receipt, content)
     return bytes(pdf.output())
+
+
+def has_cjk_character(text: str) -> bool:
+    return any(east_asian_width(character) in ("W", "F", "H") for character in text)
 
 
 def set_text_style(pdf: FPDF, size: int, color: str = TEXT_COLOR, style: str = "") -> None:

@@ -4,11 +4,16 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from dev.fake_payments import FakePaymentMode
+from reinette.errors.payments import AccountClosedError
+from reinette.schemas.wallet import TopUpRequest
+from reinette.services.account_deletion import delete_account
+from reinette.services.wallet import top_up_credit
 from tests.factories.family import create_child, create_parent
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import (
     CREDIT_PAYER,
     DECLINED_CARD_PAYER,
+    NEW_CARD_PAYER,
     SAVED_CARD_PAYER,
     add_credit,
     get_card_totals,
@@ -133,6 +138,16 @@ async def test_topup_reconciled_after_the_child_is_removed_goes_to_the_parent(
     await run_payment_jobs(context)
 
     assert await get_credit_cents(context, parent) == 2000
+
+
+async def test_topup_authenticated_before_the_account_is_deleted_charges_nothing(context, rider):
+    await delete_account(context, rider.id)
+    request = TopUpRequest(amount_cents=2000, payer=NEW_CARD_PAYER)
+
+    with pytest.raises(AccountClosedError):
+        await top_up_credit(context, rider.profile, None, request, IDEMPOTENCY_KEY)
+
+    assert await get_card_totals(context) == (0, 0)
 
 
 async def test_history_lists_the_newest_entry_first(client, context, clock, rider):

@@ -24,7 +24,7 @@ export default function MemberTable({ label, params, empty, onSendGift }) {
       title: t('fields.member'),
       render: (member) => (
         <Link to={`/customers/${member.user_id}`} className="link">
-          {member.name || t('payments:deletedAccount')}
+          {member.name || t('payments:unnamedCustomer')}
         </Link>
       ),
     },

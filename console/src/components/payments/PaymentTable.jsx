@@ -64,7 +64,7 @@ export default function PaymentTable({ query, filters, onRefund }) {
       title: t('columns.customer'),
       render: (payment) => (
         <Link to={`/customers/${payment.user_id}`} className="link">
-          {payment.customer_name || t('deletedAccount')}
+          {payment.customer_name || t('unnamedCustomer')}
         </Link>
       ),
     },

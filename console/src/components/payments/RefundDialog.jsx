@@ -22,7 +22,7 @@ export default function RefundDialog({ payment, onClose }) {
   });
   return (
     <FormDialog
-      title={t('refund.title', { name: payment.customer_name || t('deletedAccount') })}
+      title={t('refund.title', { name: payment.customer_name || t('unnamedCustomer') })}
       description={t(`refund.destination.${payment.source}`, { last4: payment.card_last4 })}
       size="small"
       form={form}

@@ -31,6 +31,17 @@ test('shows the active plan, its end date, the savings and the gift folder', asy
   expect(screen.getByText('Being prepared')).toBeOnTheScreen();
 });
 
+test('shares the receipt of the plan', async () => {
+  const membershipStatus = buildMembershipStatus({ active: buildMembership() });
+  const { adapters, user } = await renderApp({ route: ROUTE, state: { membershipStatus } });
+
+  await user.press(await screen.findByRole('button', { name: 'Receipt' }));
+
+  expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'reinette-2027-01-14.pdf', mimeType: 'application/pdf' }),
+  );
+});
+
 test('a member cannot choose an overlapping plan', async () => {
   const membershipStatus = buildMembershipStatus({ active: buildMembership() });
 

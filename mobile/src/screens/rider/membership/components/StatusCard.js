@@ -10,6 +10,7 @@ import {
   Text,
 } from '../../../../components';
 import { formatLongDate, formatPrice } from '../../../../i18n/format';
+import { ReceiptRow } from './ReceiptRow';
 
 const GIFT_TONES = { pending: 'warning', sent: 'success' };
 
@@ -76,6 +77,7 @@ export function StatusCard({ status }) {
           <Badge tone={GIFT_TONES[giftStatus]} label={t(`money.membership.gift.${giftStatus}`)} />
         </ListRow>
       )}
+      <ReceiptRow membership={active ?? upcoming} />
     </Card>
   );
 }
