@@ -89,6 +89,14 @@ class PriceChangedError(RefusalError):
     )
 
 
+class TooManyUnpaidRidesError(RefusalError):
+    code = "too_many_unpaid_rides"
+    message = LocalizedText(
+        en="Pay for or cancel your unpaid rides before you book another.",
+        fr="Payez ou annulez vos trajets impayés avant d’en réserver un autre.",
+    )
+
+
 class PaymentExpiredError(RefusalError):
     code = "payment_expired"
     message = LocalizedText(

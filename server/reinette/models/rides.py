@@ -20,6 +20,8 @@ class RidePaymentStatus(StrEnum):
 
 
 class Ride(Table, table=True):
+    """psycopg parses a statement of over 50 parameters on every call, so keep to 50 columns."""
+
     __tablename__ = "ride"
     __table_args__ = (
         UniqueConstraint("booked_by", "idempotency_key"),
@@ -67,7 +69,6 @@ class Ride(Table, table=True):
     pickup_commune: str
     pickup_lat: float
     pickup_lng: float
-    dropoff_point_id: UUID | None = Field(default=None, foreign_key="meeting_point.id")
     dropoff_label: str
     dropoff_commune: str
     dropoff_lat: float

@@ -9,7 +9,7 @@ from pydantic import Field
 from reinette.models.rides import RideEventKind, RidePaymentStatus
 from reinette.models.tariffs import ServiceCode
 from reinette.rules.ride_states import RideState
-from reinette.schemas.base import PageQuery, Reason, RequestModel, ResponseModel
+from reinette.schemas.base import Instant, PageQuery, Reason, RequestModel, ResponseModel
 from reinette.schemas.payments import Payer
 from reinette.schemas.quotes import MAX_ITEM_COUNT, PriceResponse, QuoteRequest
 from reinette.schemas.ride_locations import RideLocation
@@ -22,6 +22,10 @@ class BookingRequest(QuoteRequest):
     service: ServiceCode
     expected_total_cents: int = Field(
         ge=0, le=MAX_AMOUNT_CENTS, description="The quote's `private_total_cents`."
+    )
+    expected_pickup_at: Instant | None = Field(
+        default=None,
+        description="The quote's `pickup_at`. A booking for now is refused if it is much later.",
     )
     payer: Payer
     accepts_fallback: bool = Field(

@@ -1,18 +1,23 @@
 """Booking: one transaction reserves a vehicle, stores the ride and starts its payment."""
 
+import random
 import secrets
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import bindparam
-from sqlmodel import select
+from sqlalchemy import Row, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from reinette.clock import to_local_date
 from reinette.context import AppContext
 from reinette.errors.accounts import ProfileIncompleteError
+from reinette.errors.fleet import NoVehicleAvailableError
 from reinette.errors.payments import CreditLowError
-from reinette.errors.rides import FallbackConsentRequiredError, PriceChangedError
+from reinette.errors.rides import (
+    FallbackConsentRequiredError,
+    PriceChangedError,
+    TooManyUnpaidRidesError,
+)
 from reinette.geo.area import Area
 from reinette.models.accounts import Profile, Role
 from reinette.models.payments import Payment
@@ -27,6 +32,7 @@ from reinette.services.audit import record_audit_entry
 from reinette.services.member_discounts import get_member_discount_pct
 from reinette.services.offers import OfferQuery
 from reinette.services.rate_limits import RateLimit, enforce_rate_limit
+from reinette.services.ride_access import lock_ride
 from reinette.services.ride_events import record_ride_event
 from reinette.services.ride_notifications import notify_credit_low
 from reinette.services.ride_payments import lock_ride_payment
@@ -39,11 +45,26 @@ BOOKING_LIMIT = RateLimit("bookings_per_user", max_requests=60, window=timedelta
 # No 0, 1, I, L or O, which are confused when read aloud or copied.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 REFERENCE_LENGTH = 6
+# At a million rides, all of them are taken in one booking out of 10^11.
+REFERENCE_CANDIDATE_COUNT = 4
 
-BOOKED_RIDE_STATEMENT = select(Ride).where(
-    Ride.booked_by == bindparam("booked_by"), Ride.idempotency_key == bindparam("idempotency_key")
-)
-REFERENCE_STATEMENT = select(Ride.id).where(Ride.reference == bindparam("reference"))
+# A declined ride reserves a vehicle at no cost, so one rider could otherwise block the fleet.
+MAX_DECLINED_RIDES = 3
+# How much later than quoted the pickup of a booking for "now" may be.
+PICKUP_TOLERANCE = timedelta(minutes=5)
+
+# One round trip, because it runs under the schedule lock.
+EARLIER_RIDES_STATEMENT = text("""
+    SELECT
+        (SELECT id FROM ride WHERE booked_by = :booked_by AND idempotency_key = :idempotency_key)
+            AS repeated_ride_id,
+        (SELECT count(*) FROM ride
+            WHERE rider_id = :rider_id AND ended_at IS NULL AND payment_status = 'declined')
+            AS declined_count,
+        (SELECT candidate FROM unnest(CAST(:references AS text[])) AS candidate
+            WHERE NOT EXISTS (SELECT FROM ride WHERE reference = candidate) LIMIT 1)
+            AS free_reference
+""")
 
 
 async def book_ride(
@@ -70,18 +91,21 @@ async def store_booking(
 ) -> tuple[Ride, Payment | None]:
     tariffs = await get_tariffs(context)
     async with context.database.begin() as session:
+        rider = await get_rider(session, user, request.rider_id)
         await lock_schedule(session)
-        parameters = {"booked_by": user.id, "idempotency_key": idempotency_key}
-        if ride := (await session.exec(BOOKED_RIDE_STATEMENT, params=parameters)).first():
+        earlier_rides = await load_earlier_rides(session, user, rider, idempotency_key)
+        if earlier_rides.repeated_ride_id:
+            ride = await lock_ride(session, earlier_rides.repeated_ride_id)
             return ride, await lock_ride_payment(session, ride)
+        if earlier_rides.declined_count >= MAX_DECLINED_RIDES:
+            raise TooManyUnpaidRidesError
 
         now = context.clock.now()
-        rider = await get_rider(session, user, request.rider_id)
         query = offers.create_offer_query(area, tariffs, rider, request, now)
         slot, scheduled_at = await choose_slot(session, query, request)
         price = await confirm_price(session, query, request, scheduled_at)
         ride = Ride(
-            reference=await generate_reference(session),
+            reference=earlier_rides.free_reference,
             idempotency_key=idempotency_key,
             booked_by=user.id,
             scheduled_at=scheduled_at,
@@ -102,6 +126,23 @@ async def store_booking(
                 session, user, "ride.booked", ride.reference, now, price_cents=ride.price_cents
             )
     return ride, payment
+
+
+def generate_reference() -> str:
+    return "".join(random.choices(REFERENCE_ALPHABET, k=REFERENCE_LENGTH))
+
+
+async def load_earlier_rides(
+    session: AsyncSession, user: Profile, rider: Profile, idempotency_key: str
+) -> Row[Any]:
+    parameters = {
+        "booked_by": user.id,
+        "rider_id": rider.id,
+        "idempotency_key": idempotency_key,
+        "references": [generate_reference() for _ in range(REFERENCE_CANDIDATE_COUNT)],
+    }
+    connection = await session.connection()
+    return (await connection.execute(EARLIER_RIDES_STATEMENT, parameters)).one()
 
 
 async def choose_slot(
@@ -127,6 +168,9 @@ async def choose_slot(
         refusal = offers.find_sharing_refusal(query, scheduled_at, has_match=bool(matches))
     if refusal:
         raise refusal
+    quoted_at = None if request.scheduled_at else request.expected_pickup_at
+    if quoted_at and slot.pickup_at > quoted_at + PICKUP_TOLERANCE:
+        raise NoVehicleAvailableError(alternative_times=[scheduled_at])
     return slot, scheduled_at
 
 
@@ -140,14 +184,6 @@ async def confirm_price(
     if price.total_cents != request.expected_total_cents:
         raise PriceChangedError(total_cents=price.total_cents)
     return price
-
-
-async def generate_reference(session: AsyncSession) -> str:
-    """Return an unused reference. The schedule lock keeps it unused until commit."""
-    while True:
-        reference = "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(REFERENCE_LENGTH))
-        if not (await session.exec(REFERENCE_STATEMENT, params={"reference": reference})).first():
-            return reference
 
 
 def build_ride_fields(query: OfferQuery, request: BookingRequest, price: Price) -> dict[str, Any]:
@@ -164,7 +200,6 @@ def build_ride_fields(query: OfferQuery, request: BookingRequest, price: Price) 
         "pickup_commune": pickup.commune,
         "pickup_lat": pickup.lat,
         "pickup_lng": pickup.lng,
-        "dropoff_point_id": dropoff.meeting_point_id,
         "dropoff_label": dropoff.label,
         "dropoff_commune": dropoff.commune,
         "dropoff_lat": dropoff.lat,

@@ -1,16 +1,14 @@
 """The two ends of a ride: validation of requested ones, and reading of stored ones."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
-from typing import Any
-
-from sqlalchemy import Row
+from typing import Any, Literal
 
 from reinette.errors.area import OutsideAreaError
 from reinette.errors.rides import SameLocationError
 from reinette.geo.area import Area
 from reinette.geo.locations import Leg, ServedDestination, ServedMeetingPoint
 from reinette.geo.points import Point, calculate_haversine_m
-from reinette.models.rides import Ride
 from reinette.models.tariffs import ServiceCode
 from reinette.schemas.ride_locations import RideLocation, RideLocationRequest
 
@@ -49,10 +47,21 @@ def describe_destination(destination: ServedDestination) -> RideLocation:
     )
 
 
+def find_meeting_point(area: Area, request: RideLocationRequest) -> ServedMeetingPoint | None:
+    """Return the meeting point that `request` gives by id, or by exact position and name."""
+    if request.meeting_point_id in area.meeting_points_by_id:
+        return area.meeting_points_by_id[request.meeting_point_id]
+    point = get_point(request)
+    for meeting_point, _ in area.find_meeting_points(point):
+        if meeting_point.point == point and request.label in (None, meeting_point.name):
+            return meeting_point
+    return None
+
+
 def resolve_location(area: Area, request: RideLocationRequest) -> RideLocation:
     """Return the served location for `request`. The commune never comes from the client."""
-    if request.meeting_point_id in area.meeting_points_by_id:
-        return describe_meeting_point(area.meeting_points_by_id[request.meeting_point_id])
+    if meeting_point := find_meeting_point(area, request):
+        return describe_meeting_point(meeting_point)
     point = get_point(request)
     if destination := area.find_destination(point):
         return describe_destination(destination)
@@ -72,28 +81,22 @@ def resolve_itinerary(
     points = get_point(pickup), get_point(dropoff)
     if calculate_haversine_m(*points) < MIN_RIDE_DISTANCE_M:
         raise SameLocationError
-    destinations = [item for item in map(area.find_destination, points) if item]
+    other_points = [get_point(end) for end in (pickup, dropoff) if not end.meeting_point_id]
+    destinations = [item for item in map(area.find_destination, other_points) if item]
     if len(destinations) == len(points):
         raise OutsideAreaError
     services = (ServiceCode(destinations[0].kind),) if destinations else VALLEY_SERVICES
     return Itinerary(pickup, dropoff, area.routing.get_leg(*points), services)
 
 
-def get_pickup(ride: Ride | Row[Any]) -> RideLocation:
-    return RideLocation(
-        label=ride.pickup_label,
-        commune=ride.pickup_commune,
-        lat=ride.pickup_lat,
-        lng=ride.pickup_lng,
-        meeting_point_id=ride.pickup_point_id,
-    )
-
-
-def get_dropoff(ride: Ride | Row[Any]) -> RideLocation:
-    return RideLocation(
-        label=ride.dropoff_label,
-        commune=ride.dropoff_commune,
-        lat=ride.dropoff_lat,
-        lng=ride.dropoff_lng,
-        meeting_point_id=ride.dropoff_point_id,
-    )
+def get_location_fields(
+    ride: Mapping[str, Any], end: Literal["pickup", "dropoff"]
+) -> dict[str, Any]:
+    """Return the fields of a `RideLocation` from the columns of `ride`."""
+    return {
+        "label": ride[f"{end}_label"],
+        "commune": ride[f"{end}_commune"],
+        "lat": ride[f"{end}_lat"],
+        "lng": ride[f"{end}_lng"],
+        "meeting_point_id": ride["pickup_point_id"] if end == "pickup" else None,
+    }

@@ -1,9 +1,10 @@
 """What riders, parents and operators read about rides. Nothing here describes a partner."""
 
+from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, text
+from sqlalchemy import text
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -29,17 +30,16 @@ from reinette.services.area import get_area
 from reinette.services.invitations import can_invite
 from reinette.services.pagination import fetch_page
 from reinette.services.ride_access import get_visible_ride
-from reinette.services.ride_locations import get_dropoff, get_pickup
+from reinette.services.ride_locations import get_location_fields
 from reinette.services.riders import get_rider
 
-# The fields of `RideSummary` that are columns of `Ride`.
-STORED_FIELDS = [name for name in RideSummary.model_fields if name in Ride.model_fields]
-LOCATION_FIELDS = [
-    f"{end}_{name}"
-    for end in ("pickup", "dropoff")
-    for name in ("label", "commune", "lat", "lng", "point_id")
+# The columns from which a `RideSummary` is built.
+SUMMARY_FIELDS = [
+    *(name for name in RideSummary.model_fields if name in Ride.model_fields),
+    *("pickup_label", "pickup_commune", "pickup_lat", "pickup_lng", "pickup_point_id"),
+    *("dropoff_label", "dropoff_commune", "dropoff_lat", "dropoff_lng"),
+    *("shared_group_id", "fallback_accepted_at"),
 ]
-SUMMARY_FIELDS = [*STORED_FIELDS, *LOCATION_FIELDS, "shared_group_id", "fallback_accepted_at"]
 SUMMARY_STATEMENT: Select[*tuple[Any, ...]] = Select(
     *(getattr(Ride, name) for name in SUMMARY_FIELDS)
 )
@@ -56,25 +56,26 @@ RELATED_STATEMENT = text("""
 """)
 
 
-def get_sharing_status(ride: Ride | Row[Any]) -> SharingStatus:
-    if ride.shared_group_id:
+def get_sharing_status(ride: Mapping[str, Any]) -> SharingStatus:
+    if ride["shared_group_id"]:
         return SharingStatus.GROUPED
-    if ride.shared:
-        return SharingStatus.PRIVATE if ride.ended_at else SharingStatus.SEARCHING
-    return SharingStatus.FALLBACK if ride.fallback_accepted_at else SharingStatus.PRIVATE
+    if ride["shared"]:
+        return SharingStatus.PRIVATE if ride["ended_at"] else SharingStatus.SEARCHING
+    return SharingStatus.FALLBACK if ride["fallback_accepted_at"] else SharingStatus.PRIVATE
 
 
-def build_summary_fields(ride: Ride | Row[Any]) -> dict[str, Any]:
+def add_summary_fields(ride: dict[str, Any]) -> dict[str, Any]:
+    """Return the columns of `ride` plus the computed fields. Schemas drop the other columns."""
     sharing_status = get_sharing_status(ride)
     price_if_shared_cents = None
     if sharing_status is SharingStatus.SEARCHING:
-        price_if_shared_cents = apply_shared_discount(Price(ride.price_cents, 0)).total_cents
-    return {name: getattr(ride, name) for name in STORED_FIELDS} | {
-        "pickup": get_pickup(ride),
-        "dropoff": get_dropoff(ride),
+        price_if_shared_cents = apply_shared_discount(Price(ride["price_cents"], 0)).total_cents
+    return ride | {
+        "pickup": get_location_fields(ride, "pickup"),
+        "dropoff": get_location_fields(ride, "dropoff"),
         "sharing_status": sharing_status,
         "price_if_shared_cents": price_if_shared_cents,
-        "has_receipt": ride.state is RideState.COMPLETED or ride.fee_cents > 0,
+        "has_receipt": ride["state"] is RideState.COMPLETED or ride["fee_cents"] > 0,
     }
 
 
@@ -108,7 +109,7 @@ async def build_ride_detail(context: AppContext, user: Profile, ride: Ride) -> R
     area = await get_area(context)
     async with context.database.read() as session:
         related_fields = await load_related_fields(session, ride)
-    summary_fields = build_summary_fields(ride)
+    summary_fields = add_summary_fields(ride.model_dump())
     is_searching = summary_fields["sharing_status"] is SharingStatus.SEARCHING
     line = area.routing.get_line(
         Point(ride.pickup_lat, ride.pickup_lng), Point(ride.dropoff_lat, ride.dropoff_lng)
@@ -118,12 +119,6 @@ async def build_ride_detail(context: AppContext, user: Profile, ride: Ride) -> R
         | related_fields
         | build_cancellation_fields(ride, related_fields["timeline"])
         | {
-            "distance_m": ride.distance_m,
-            "duration_s": ride.duration_s,
-            "note": ride.note,
-            "transport_number": ride.transport_number,
-            "pickup_code": ride.pickup_code,
-            "arrived_at": ride.arrived_at,
             "price": Price(ride.base_cents, ride.member_discount_cents, ride.shared_discount_cents),
             "fallback_at": calculate_fallback_time(ride.scheduled_at) if is_searching else None,
             "can_invite": user.role is not Role.CHILD and can_invite(ride, context.clock.now()),
@@ -159,6 +154,5 @@ async def list_rides(context: AppContext, user: Profile, query: RideListQuery) -
             get_sort_key=lambda row: (row.scheduled_at, row.id),
             is_descending=query.period is not RidePeriod.UPCOMING,
         )
-    return Page[RideSummary].model_validate(
-        {"items": [build_summary_fields(row) for row in rows], "next_cursor": next_cursor}
-    )
+    items = [add_summary_fields(dict(zip(SUMMARY_FIELDS, row, strict=True))) for row in rows]
+    return Page[RideSummary].model_validate({"items": items, "next_cursor": next_cursor})

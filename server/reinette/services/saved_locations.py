@@ -16,11 +16,19 @@ from reinette.schemas.ride_locations import (
     UserLocationsResponse,
 )
 from reinette.services.area import get_area
-from reinette.services.ride_locations import get_dropoff, get_pickup, resolve_location
+from reinette.services.ride_locations import get_location_fields, resolve_location
 
 MAX_SAVED_LOCATIONS = 20
 MAX_RECENT_LOCATIONS = 6
 RECENT_RIDE_COUNT = 20
+
+
+def list_ride_ends(ride: Ride) -> list[RideLocation]:
+    columns = ride.model_dump()
+    return [
+        RideLocation(**get_location_fields(columns, "dropoff")),
+        RideLocation(**get_location_fields(columns, "pickup")),
+    ]
 
 
 async def list_user_locations(context: AppContext, user: Profile) -> UserLocationsResponse:
@@ -40,7 +48,7 @@ async def list_user_locations(context: AppContext, user: Profile) -> UserLocatio
         rides = (await session.exec(rides_statement)).all()
     listed_labels = {(location.label, location.commune) for location in saved}
     recent: list[RideLocation] = []
-    for location in (end for ride in rides for end in (get_dropoff(ride), get_pickup(ride))):
+    for location in (location for ride in rides for location in list_ride_ends(ride)):
         if (location.label, location.commune) not in listed_labels:
             listed_labels.add((location.label, location.commune))
             recent.append(location)

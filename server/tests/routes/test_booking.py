@@ -1,4 +1,5 @@
 import asyncio
+import random
 from datetime import datetime, timedelta
 
 import pytest
@@ -21,6 +22,7 @@ from tests.factories.rides import (
     DEFAULT_PRICE_CENTS,
     book_ride,
     build_booking_body,
+    fetch_quote_option,
     get_ride,
     post_booking,
 )
@@ -74,6 +76,33 @@ async def test_booking_for_now_takes_the_earliest_feasible_pickup(context, clock
     ride = await book_ride(context, rider, scheduled_at=None)
 
     assert timedelta(minutes=10) < ride.scheduled_at - clock.now() < timedelta(minutes=20)
+
+
+async def test_booking_for_now_is_refused_if_the_quoted_pickup_is_gone(client, context, rider):
+    option = await fetch_quote_option(client, context, rider, scheduled_at=None)
+    await book_ride(context, await create_user(context), scheduled_at=None)
+
+    response = await post_booking(
+        client, context, rider, scheduled_at=None, expected_pickup_at=option["pickup_at"]
+    )
+
+    assert response.json()["code"] == "no_vehicle_available"
+
+
+async def test_position_of_a_meeting_point_books_that_meeting_point(context, rider):
+    ride = await book_ride(context, rider, pickup=CHANTEMERLE)
+
+    assert (bool(ride.pickup_point_id), ride.pickup_address) == (True, None)
+
+
+async def test_reference_that_is_taken_is_skipped(context, clock, rider):
+    references = set()
+    for day_count in (1, 2):
+        random.seed(1)
+        ride = await book_ride(context, rider, scheduled_at=clock.now() + timedelta(day_count))
+        references.add(ride.reference)
+
+    assert len(references) == 2
 
 
 async def test_member_discount_is_rounded_half_up(client, context, rider, operator):

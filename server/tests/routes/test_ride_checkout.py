@@ -126,6 +126,14 @@ async def test_second_decline_does_not_extend_the_deadline(
     assert ride.payment_due_at == declined_ride.payment_due_at
 
 
+async def test_rider_with_three_declined_rides_cannot_reserve_another(client, context, rider):
+    for _ in range(3):
+        await create_vehicle(context)
+        await book_ride(context, rider, payer=DECLINED_CARD_PAYER)
+
+    assert (await post_booking(client, context, rider)).json()["code"] == "too_many_unpaid_rides"
+
+
 async def test_payment_after_the_deadline_is_refused(clock, declined_ride, post_payment):
     clock.advance(minutes=10)
 

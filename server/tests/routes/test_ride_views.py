@@ -103,4 +103,8 @@ async def test_ends_of_a_ride_can_be_posted_to_book_the_return(client, context, 
         scheduled_at=clock.now() + timedelta(hours=6),
     )
 
-    assert response.json()["dropoff"] == first["pickup"]
+    ride = response.json()
+    assert (ride["pickup"]["label"], ride["dropoff"]["label"]) == (
+        "Briançon station",
+        "Chantemerle",
+    )
