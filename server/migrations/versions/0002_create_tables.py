@@ -659,7 +659,6 @@ def upgrade() -> None:
         sa.Column("pickup_commune", sa.String(), nullable=False),
         sa.Column("pickup_lat", sa.Float(), nullable=False),
         sa.Column("pickup_lng", sa.Float(), nullable=False),
-        sa.Column("dropoff_point_id", sa.Uuid(), nullable=True),
         sa.Column("dropoff_label", sa.String(), nullable=False),
         sa.Column("dropoff_commune", sa.String(), nullable=False),
         sa.Column("dropoff_lat", sa.Float(), nullable=False),
@@ -713,9 +712,6 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["booked_by"], ["profile.id"], name=op.f("fk_ride_booked_by")),
         sa.ForeignKeyConstraint(["driver_id"], ["profile.id"], name=op.f("fk_ride_driver_id")),
-        sa.ForeignKeyConstraint(
-            ["dropoff_point_id"], ["meeting_point.id"], name=op.f("fk_ride_dropoff_point_id")
-        ),
         sa.ForeignKeyConstraint(["parent_id"], ["profile.id"], name=op.f("fk_ride_parent_id")),
         sa.ForeignKeyConstraint(
             ["pickup_point_id"], ["meeting_point.id"], name=op.f("fk_ride_pickup_point_id")
