@@ -13,6 +13,7 @@ from reinette.context import AppContext, create_context
 from reinette.discovery import collect_attributes
 from reinette.error_handling import register_error_handlers
 from reinette.gateways import Gateways
+from reinette.middleware.access_log import AccessLogMiddleware
 from reinette.middleware.body_limit import BodyLimitMiddleware
 from reinette.scheduler import start_scheduler
 from reinette.schemas.base import ErrorResponse
@@ -44,6 +45,7 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(AccessLogMiddleware)
     return app
 
 

@@ -1,4 +1,4 @@
-"""The production entry point: `uvicorn --factory reinette.main:create_production_app`."""
+"""The production entry point, which `reinette serve` runs in each worker."""
 
 from pkgutil import resolve_name
 from typing import Any
@@ -9,6 +9,7 @@ from reinette.app import create_app
 from reinette.clock import SystemClock
 from reinette.gateways import Gateways
 from reinette.gateways.smtp import SmtpMailGateway
+from reinette.logs import configure_logging
 from reinette.settings import Settings
 
 
@@ -18,6 +19,7 @@ def load_gateway(factory_path: str | None) -> Any:
 
 def create_production_app() -> FastAPI:
     settings = Settings()
+    configure_logging()
     gateways = Gateways(
         mail=SmtpMailGateway(settings),
         payments=load_gateway(settings.payment_gateway),
