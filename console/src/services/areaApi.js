@@ -1,0 +1,33 @@
+import { apiClient } from './apiClient';
+
+// Large files on a slow connection.
+const UPLOAD_TIMEOUT_MS = 20 * 60_000;
+
+/** Creates `item`, or replaces it if it has an id. */
+function saveItem(collectionUrl, { id, ...fields }) {
+  return id
+    ? apiClient.put(`${collectionUrl}/${id}`, fields)
+    : apiClient.post(collectionUrl, fields);
+}
+
+export const listMeetingPoints = () => apiClient.get('/operator/meeting-points');
+export const saveMeetingPoint = (item) => saveItem('/operator/meeting-points', item);
+
+export const listDestinations = () => apiClient.get('/operator/destinations');
+export const saveDestination = (item) => saveItem('/operator/destinations', item);
+
+export const getAreaData = () => apiClient.get('/operator/area-data');
+export const listImports = (params) => apiClient.get('/operator/imports', { params });
+export const getImport = (id) => apiClient.get(`/operator/imports/${id}`);
+
+/** `onProgress` receives the uploaded share, from 0 to 1. */
+export function uploadImportFile({ kind, file, signal, onProgress }) {
+  const body = new FormData();
+  body.append('file', file);
+  return apiClient.post('/operator/imports', body, {
+    params: { kind },
+    signal,
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+  });
+}
