@@ -52,8 +52,9 @@ async def get_customer_detail(context: AppContext, customer_id: UUID) -> Custome
         if customer is None or customer.role not in RIDING_ROLES:
             raise NotFoundError
         ride_counts = await count_rides_by_state(session, customer.id)
+        parent = await session.get(Profile, customer.parent_id) if customer.parent_id else None
         related_fields = {
-            "parent": customer.parent_id and await session.get(Profile, customer.parent_id),
+            "parent": parent,
             "children": await list_own_children(session, customer.id),
             "membership": await find_membership(session, customer.id, today),
             "completed_ride_count": ride_counts[RideState.COMPLETED],
@@ -105,7 +106,9 @@ async def save_customer(session: AsyncSession, customer: Profile, body: Customer
 
 async def count_rides_by_state(session: AsyncSession, rider_id: UUID) -> Counter[RideState]:
     statement = (
-        select(Ride.state, func.count()).where(Ride.rider_id == rider_id).group_by(col(Ride.state))
+        select(col(Ride.state), func.count())
+        .where(Ride.rider_id == rider_id)
+        .group_by(col(Ride.state))
     )
     return Counter(dict((await session.exec(statement)).all()))
 

@@ -3,7 +3,6 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -58,7 +57,7 @@ async def load_contacts(session: AsyncSession, ride: Ride) -> dict[str, Any]:
     }
 
 
-async def list_partner_rides(session: AsyncSession, ride: Ride) -> list[Row[Any]]:
+async def list_partner_rides(session: AsyncSession, ride: Ride) -> list[Any]:
     if ride.shared_group_id is None:
         return []
     # A group is one trip, and `trip_id` has an index.

@@ -4,8 +4,6 @@ from collections.abc import AsyncIterator
 from decimal import Decimal
 from operator import attrgetter
 
-from sqlmodel import col
-
 from reinette.context import AppContext
 from reinette.language import Language, LocalizedText
 from reinette.models.rides import Ride
@@ -14,10 +12,10 @@ from reinette.rules.ride_states import RideState
 from reinette.schemas.operator_rides import RideFilter
 from reinette.services.csv_export import CsvColumn, stream_csv, to_euros
 from reinette.services.ride_search import (
-    ROW_STATEMENT,
     SORT_COLUMNS,
     build_conditions,
     get_sort_key,
+    select_ride_rows,
 )
 
 STATE_NAMES = {
@@ -38,8 +36,8 @@ SERVICE_NAMES = {
 }
 YES, NO = LocalizedText("Yes", "Oui"), LocalizedText("No", "Non")
 
-EXPORT_STATEMENT = ROW_STATEMENT.add_columns(
-    col(Ride.distance_m), col(Ride.base_cents), col(Ride.discount_cents), col(Ride.note)
+EXPORT_STATEMENT = select_ride_rows(
+    Ride.distance_m, Ride.base_cents, Ride.discount_cents, Ride.note
 )
 COLUMNS = [
     CsvColumn(LocalizedText("Reference", "Référence"), attrgetter("reference")),

@@ -25,18 +25,24 @@ AMOUNT_CENTS = case(
     (col(Ride.state).in_([RideState.CANCELLED, RideState.NO_SHOW]), Ride.fee_cents),
     else_=Ride.price_cents,
 )
-# The columns of `RideRow`.
-ROW_STATEMENT: Select[*tuple[Any, ...]] = (
-    Select(
+
+
+def select_ride_rows(*extra_columns: Any) -> Select[*tuple[Any, ...]]:
+    """Select the fields of `RideRow`, and `extra_columns`."""
+    statement: Select[*tuple[Any, ...]] = Select(
         *(getattr(Ride, name) for name in RideRow.model_fields if name in Ride.model_fields),
         AMOUNT_CENTS.label("amount_cents"),
         col(Profile.name).label("rider_name"),
         col(Profile.phone).label("rider_phone"),
         col(Vehicle.name).label("vehicle_name"),
+        *extra_columns,
     )
-    .join(Profile, col(Profile.id) == Ride.rider_id)
-    .outerjoin(Vehicle, col(Vehicle.id) == Ride.vehicle_id)
-)
+    return statement.join(Profile, col(Profile.id) == Ride.rider_id).outerjoin(
+        Vehicle, col(Vehicle.id) == Ride.vehicle_id
+    )
+
+
+ROW_STATEMENT = select_ride_rows()
 
 
 def get_sort_key(row: Row[Any]) -> SortKey:
