@@ -35,6 +35,7 @@ export const accountRoutes = {
   },
   'POST /auth/sign-out': () => {},
   'DELETE /me': () => {},
+  'GET /me/export': ({ state }) => ({ profiles: [state.profile] }),
   'GET /me': ({ state }) => state.profile,
   'PATCH /me': ({ state, body }) =>
     Object.assign(state.profile, body, { is_profile_complete: true }),

@@ -1,5 +1,14 @@
 """One user of each kind, and one resource of each kind that a route can name."""
 
+from reinette.models.accounts import Role
+from tests.factories.accounts import create_user
+from tests.factories.area import CHANTEMERLE
+from tests.factories.driver import book_assigned_ride, perform_actions
+from tests.factories.family import create_child, create_parent
+from tests.factories.fleet import create_vehicle
+from tests.factories.payments import add_credit, save_card
+from tests.factories.rides import book_ride
+
 SHARED_RIDE_TIME = "2027-01-15T12:00:00Z"
 CHILD_RIDE_TIME = "2027-01-14T15:00:00Z"
 

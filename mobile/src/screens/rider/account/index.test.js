@@ -38,6 +38,17 @@ test('choosing French translates the app', async () => {
   expect(await screen.findByRole('tab', { name: 'Trajets' })).toBeOnTheScreen();
 });
 
+test('the data export opens the share sheet', async () => {
+  const { adapters, user } = await renderAccount();
+
+  await pressButton(user, /Export my data/);
+  await advanceTime(100);
+
+  expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'reinette-data.json', mimeType: 'application/json' }),
+  );
+});
+
 test('signing out removes the token and the cached data', async () => {
   const { adapters, user } = await renderAccount();
 

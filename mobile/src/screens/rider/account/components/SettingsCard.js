@@ -1,12 +1,22 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
 import { Card, Chip, ErrorNotice, ListRow, Row } from '../../../../components';
+import { useShareDocument } from '../../../../hooks/documents';
 import { useUpdateProfile } from '../../../../hooks/profile';
 import { LANGUAGES } from '../../../../i18n';
+
+const DATA_EXPORT = {
+  path: '/me/export',
+  fileName: 'reinette-data.json',
+  mimeType: 'application/json',
+};
 
 export function SettingsCard({ profile }) {
   const { t } = useTranslation();
   // The language belongs to the profile, because the server writes notifications in it.
   const update = useUpdateProfile();
+  const dataExport = useShareDocument();
+  const exportData = () => dataExport.mutate(DATA_EXPORT);
   return (
     <Card gap="xs">
       <ListRow icon="language" title={t('account.language')}>
@@ -22,6 +32,16 @@ export function SettingsCard({ profile }) {
         </Row>
       </ListRow>
       <ErrorNotice error={update.error} />
+      <ListRow
+        icon="download"
+        title={t('account.export')}
+        subtitle={t('account.exportHint')}
+        disabled={dataExport.isPending}
+        onPress={exportData}
+      >
+        {dataExport.isPending && <ActivityIndicator size="small" />}
+      </ListRow>
+      <ErrorNotice error={dataExport.error} onRetry={exportData} />
     </Card>
   );
 }
