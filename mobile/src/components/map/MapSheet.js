@@ -7,7 +7,7 @@ import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { createStyles } from '../../styles/theme';
 import { Column } from '../Layout';
 
-const HANDLE_HEIGHT = 24;
+export const HANDLE_HEIGHT = 24;
 // Dragged down, the sheet keeps its title in view.
 const SNAP_POINTS = [76];
 const EXPANDED_INDEX = 1;
@@ -42,8 +42,8 @@ export function MapSheet({ maxHeightRatio = 0.5, footer, onHeightChange, childre
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          handleComponent={Handle}
-          backgroundComponent={Background}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
@@ -72,7 +72,7 @@ export function MapSheet({ maxHeightRatio = 0.5, footer, onHeightChange, childre
   );
 }
 
-function Handle() {
+export function SheetHandle() {
   const styles = useStyles();
   return (
     <View style={styles.handle}>
@@ -81,7 +81,7 @@ function Handle() {
   );
 }
 
-function Background({ style }) {
+export function SheetBackground({ style }) {
   return <View style={[style, useStyles().background]} />;
 }
 

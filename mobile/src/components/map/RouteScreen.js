@@ -9,8 +9,8 @@ import { createStyles, useTheme } from '../../styles/theme';
 import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
 import { AreaMap } from './AreaMap';
+import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './MapSheet';
 
-const HANDLE_HEIGHT = 24;
 const TOOLBAR_HEIGHT = 64;
 // The map keeps this height under the toolbar while the sheet is collapsed.
 const MIN_MAP_HEIGHT = 96;
@@ -47,38 +47,35 @@ export function RouteScreen({ mapProps, toolbar, summary, children }) {
         enableDynamicSizing={false}
         animateOnMount={false}
         handleComponent={null}
-        backgroundComponent={null}
+        backgroundComponent={SheetBackground}
         // By default the sheet is one "slider" element, which hides its content from VoiceOver.
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         onChange={(index) => setIsExpanded(index > 0)}
       >
-        <View style={styles.sheet}>
-          <Touchable
-            aria-label={t('rideStatus.details.toggle')}
-            aria-expanded={isExpanded}
-            hitSlop={{ bottom: spacing.xl }}
-            style={styles.handle}
-            onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : 1)}
-          >
-            <View style={styles.grip} />
-          </Touchable>
-          <BottomSheetScrollView>
-            <Column gap="md" style={[styles.section, bottomPadding]} onLayout={handleSummaryLayout}>
-              {summary}
-            </Column>
-            <Column gap="lg" style={[styles.section, bottomPadding]}>
-              {children}
-            </Column>
-          </BottomSheetScrollView>
-        </View>
+        <Touchable
+          aria-label={t('rideStatus.details.toggle')}
+          aria-expanded={isExpanded}
+          hitSlop={{ bottom: spacing.xl }}
+          onPress={() => sheetRef.current.snapToIndex(isExpanded ? 0 : 1)}
+        >
+          <SheetHandle />
+        </Touchable>
+        <BottomSheetScrollView>
+          <Column gap="md" style={[styles.section, bottomPadding]} onLayout={handleSummaryLayout}>
+            {summary}
+          </Column>
+          <Column gap="lg" style={[styles.section, bottomPadding]}>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
       </BottomSheet>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   screen: { flex: 1, overflow: 'hidden' },
   toolbar: {
     position: 'absolute',
@@ -87,14 +84,5 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     height: TOOLBAR_HEIGHT,
     pointerEvents: 'box-none',
   },
-  sheet: {
-    ...shadows.sheet,
-    flex: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  grip: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
   section: { paddingHorizontal: spacing.lg },
 }));

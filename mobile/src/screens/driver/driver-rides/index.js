@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { PushPrompt } from '../../../components/PushPrompt';
 import { DriverPage } from '../components/DriverPage';
 import { NoTrips } from '../components/NoTrips';
 import { EndedRides } from './components/EndedRides';
@@ -14,6 +15,7 @@ export function DriverRidesScreen() {
           {trips.map((trip) => (
             <TripCard key={trip.id} trip={trip} />
           ))}
+          <PushPrompt benefit="trips" />
           <EndedRides rides={query.data.ended_rides} />
         </>
       )}

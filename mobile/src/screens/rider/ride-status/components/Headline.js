@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, RideStateBadge, Row, Text } from '../../../../components';
+import { Badge, Column, RideStateBadge, Row, Text } from '../../../../components';
 import { useProfile } from '../../../../hooks/profile';
 import { useNow } from '../../../../hooks/useNow';
 import { createStyles } from '../../../../styles/theme';
@@ -13,6 +13,7 @@ export function Headline({ ride, tracking }) {
   const styles = useStyles();
   const { title, subtitle } = describeRide(ride, tracking, useNow());
   const isWatching = useProfile().id !== ride.rider_id;
+  const isDriverWaiting = ride.state === 'en_route' && ride.arrived_at !== null;
   const progressIndex = PROGRESS_STATES.indexOf(ride.state);
   return (
     <Column gap="md">
@@ -26,7 +27,11 @@ export function Headline({ ride, tracking }) {
           <Text variant="h2" role="heading" aria-live="polite" style={styles.title}>
             {title}
           </Text>
-          <RideStateBadge state={ride.state} />
+          {isDriverWaiting ? (
+            <Badge tone="success" icon="place" label={t('rideStatus.waiting')} />
+          ) : (
+            <RideStateBadge state={ride.state} />
+          )}
         </Row>
         <Text variant="small" color="textSecondary">
           {subtitle}

@@ -3,6 +3,7 @@ import { BackButton, RouteStrip } from '../../../../components';
 import { CodeStrip } from '../../../../components/CodeStrip';
 import { RouteScreen } from '../../../../components/map/RouteScreen';
 import { createRouteFocus } from '../../../../components/map/routeFocus';
+import { PushPrompt } from '../../../../components/PushPrompt';
 import { useRideTracking } from '../../../../hooks/rideStatus';
 import { formatReference } from '../../../../i18n/format';
 import { DriverRow } from './DriverRow';
@@ -51,6 +52,7 @@ export function RideOverview({ ride }) {
           {isOpen && !hasPickupCode && (
             <CodeStrip label={t('rideStatus.reference')} code={formatReference(ride.reference)} />
           )}
+          {ride.state === 'confirmed' && <PushPrompt benefit="ride" />}
           <RideActions ride={ride} />
         </>
       }
