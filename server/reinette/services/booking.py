@@ -91,8 +91,8 @@ async def store_booking(
 ) -> tuple[Ride, Payment | None]:
     tariffs = await get_tariffs(context)
     async with context.database.begin() as session:
-        rider = await get_rider(session, user, request.rider_id)
         await lock_schedule(session)
+        rider = await get_rider(session, user, request.rider_id)
         earlier_rides = await load_earlier_rides(session, user, rider, idempotency_key)
         if earlier_rides.repeated_ride_id:
             ride = await lock_ride(session, earlier_rides.repeated_ride_id)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import col, delete, select
 
 from reinette.context import AppContext
+from reinette.errors.base import NotFoundError
 from reinette.errors.rides import TooManySavedLocationsError
 from reinette.models.accounts import Profile
 from reinette.models.rides import Ride
@@ -83,4 +84,5 @@ async def delete_location(context: AppContext, user: Profile, location_id: UUID)
         col(SavedLocation.id) == location_id, col(SavedLocation.user_id) == user.id
     )
     async with context.database.begin() as session:
-        await session.exec(statement)
+        if not (await session.exec(statement)).rowcount:
+            raise NotFoundError

@@ -77,6 +77,6 @@ async def test_other_user_cannot_delete_a_location(client, context, save_locatio
     location = await save_location("Home")
     other = await create_user(context)
 
-    await client.delete(f"/me/locations/{location['id']}", headers=other.headers)
+    response = await client.delete(f"/me/locations/{location['id']}", headers=other.headers)
 
-    assert await fetch_labels("saved") == ["Chantemerle"]
+    assert (response.status_code, await fetch_labels("saved")) == (404, ["Chantemerle"])
