@@ -48,10 +48,10 @@ export async function tapMapNearSelection(page, { northM = 0, eastM = 0 }) {
   );
 }
 
-/** Taps the map near its top left corner, which is outside the area when all of it is in view. */
+/** Taps the overview's bottom left corner, which is in the Écrins massif, outside the area. */
 export async function tapMapOutsideArea(page) {
   await waitForMap(page);
-  await page.mouse.click(10, 140);
+  await page.mouse.click(10, 420);
 }
 
 export async function choosePickup(page, name = 'Chantemerle') {

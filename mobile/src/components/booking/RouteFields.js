@@ -47,10 +47,11 @@ export function RouteFields({ onEdit, dropoffAction }) {
 }
 
 function RouteField({ icon, iconColor, label, placeholder, location, onPress, children }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Row gap="xs">
-      <Touchable style={styles.field} onPress={onPress}>
+      <Touchable aria-label={location ? t('booking.home.field', { label, value: location.label }) : placeholder} style={styles.field} onPress={onPress}>
         <Icon name={icon} size={20} color={iconColor} />
         {location ? (
           <Column isFlexible>
@@ -65,12 +66,14 @@ function RouteField({ icon, iconColor, label, placeholder, location, onPress, ch
           <Text color="textSecondary">{placeholder}</Text>
         )}
       </Touchable>
-      {children}
+      <Column style={styles.action}>{children}</Column>
     </Row>
   );
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
+  // Aligns the icon, rather than its touch target, with the divider's end.
+  action: { marginRight: -spacing.sm },
   field: {
     flex: 1,
     flexDirection: 'row',

@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../hooks/adapters';
 import { useArea } from '../../hooks/area';
 import { createStyles, useTheme } from '../../styles/theme';
-import { Text } from '../Text';
 import { MeetingPointPins } from './MeetingPointPins';
 import { DotMarker, DropoffMarker, PickupMarker } from './PointMarkers';
 import { VehicleMarker } from './VehicleMarker';
-import { createCamera } from './camera';
+import { createCamera, getOverviewBounds } from './camera';
+import { MapCredits } from './MapCredits';
 import { createAreaSources, createCircleSource, createRouteSource } from './mapStyle';
 
 /** Returns the same object for as long as `value` serialises to the same JSON. */
@@ -18,7 +19,7 @@ function useStableValue(value) {
 
 /**
  * The served area, filling its parent. The camera moves whenever the value of `focus` or `padding`
- * changes. `focus` is `{points}`, `{center, zoom}`, or absent for the whole area. `padding` is the
+ * changes. `focus` is `{points}`, `{center, zoom}`, or absent for an overview. `padding` is the
  * `{top, bottom}` that other views cover. `circle` is `{center, radiusM}`, and `routeLine` a list
  * of `[lng, lat]`. The other locations are `{lat, lng}`.
  *
@@ -39,14 +40,16 @@ export function AreaMap({
   onPress,
   onMeetingPointPress,
 }) {
+  const { t } = useTranslation();
   const { MapView } = useAdapters().map;
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const { data: area } = useArea();
+  const { data: area, isLoading } = useArea();
   const [viewport, setViewport] = useState(null);
   const [clusterZoom, setClusterZoom] = useState(null);
 
-  const cameraInput = useStableValue({ focus, padding, areaBounds: area?.bounds });
+  const overviewBounds = useMemo(() => getOverviewBounds(area), [area]);
+  const cameraInput = useStableValue({ focus, padding, overviewBounds });
   // A pressed cluster overrides `focus` until `cameraInput` changes.
   const clusterFocus = clusterZoom?.cameraInput === cameraInput ? clusterZoom.focus : null;
   const camera = useMemo(
@@ -90,27 +93,20 @@ export function AreaMap({
         {dropoff && <DropoffMarker point={dropoff} />}
         {vehicle && <VehicleMarker point={vehicle} isStale={isVehicleStale} />}
       </MapView>
-      {area && (
-        <Text allowFontScaling={false} style={[styles.credits, { bottom: bottomOffset }]}>
-          {area.credits.join(' · ')}
-        </Text>
+      {isLoading && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+          size="large"
+          style={[styles.spinner, padding]}
+        />
       )}
+      {area && <MapCredits credits={area.credits} bottomOffset={bottomOffset} />}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors }) => ({
   map: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.map.land },
-  credits: {
-    position: 'absolute',
-    right: spacing.sm,
-    // Leaves the left corner to the Mapbox logo and attribution.
-    maxWidth: '62%',
-    marginBottom: spacing.xs,
-    color: colors.map.label,
-    fontSize: 9,
-    lineHeight: 11,
-    textAlign: 'right',
-    pointerEvents: 'none',
-  },
+  spinner: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 }));

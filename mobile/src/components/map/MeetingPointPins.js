@@ -93,6 +93,8 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     height: PIN_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.map.roadCasing,
     borderRadius: radii.round,
     backgroundColor: colors.map.pin,
   },
@@ -106,5 +108,5 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     backgroundColor: colors.primary,
   },
   count: { fontSize: 10, lineHeight: 15, fontWeight: '700', textAlign: 'center' },
-  label: { maxWidth: LABEL_MAX_WIDTH, color: colors.map.label },
+  label: { maxWidth: LABEL_MAX_WIDTH, color: colors.map.label, textShadowColor: colors.map.land, textShadowRadius: 3 },
 }));

@@ -8,13 +8,13 @@ export const LABEL_HEIGHT = 16;
 export const LABEL_MAX_WIDTH = 150;
 export const LABEL_OFFSET = PIN_SIZE / 2 + 3;
 
-const CLUSTER_RADIUS_PX = 44;
+const CLUSTER_RADIUS_PX = 42;
 const CLUSTER_MAX_ZOOM = 15;
 // From this zoom on a label names the meeting point; below it, the commune.
 const POINT_LABEL_ZOOM = 11;
 const CHARACTER_WIDTH = 6.6;
-// Mapbox recommends at most about 100 marker views, and a pin with its label uses two.
-const MAX_PIN_COUNT = 50;
+// Mapbox recommends at most about 100 marker views, and each label is one too.
+const MAX_PIN_COUNT = 60;
 
 export function createPinIndex(meetingPoints) {
   const features = meetingPoints.map((meetingPoint) => ({
@@ -97,7 +97,7 @@ function layOutLabels(pins, { zoom, bounds }) {
 /** Returns the pins inside `viewport` (`{zoom, bounds}`), largest cluster first. */
 export function listPins(index, viewport) {
   const pins = index
-    .getClusters(viewport.bounds, Math.floor(viewport.zoom))
+    .getClusters(viewport.bounds, Math.round(viewport.zoom))
     .map((feature) => toPin(index, feature, viewport.zoom))
     .sort((first, second) => second.meetingPoints.length - first.meetingPoints.length)
     .slice(0, MAX_PIN_COUNT);

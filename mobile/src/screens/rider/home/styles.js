@@ -6,9 +6,8 @@ export const useStyles = createStyles(({ colors, spacing }) => ({
   routeCard: {
     marginHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    paddingRight: spacing.sm,
   },
-  continueButton: { marginRight: spacing.sm, marginBottom: spacing.md },
+  continueButton: { marginBottom: spacing.md },
   mapControls: {
     flex: 1,
     alignItems: 'flex-end',

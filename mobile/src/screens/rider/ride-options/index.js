@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Divider, ErrorNotice, Header, Screen } from '../../../components';
+import { Button, Card, Divider, ErrorNotice, Header, Screen, Text } from '../../../components';
 import { BookingChildNotice } from '../../../components/booking/BookingChildNotice';
 import { UnavailableNotice } from '../../../components/booking/UnavailableNotice';
 import { getPriceFootnote } from '../../../components/booking/getPriceFootnote';
@@ -22,6 +22,8 @@ function RideOptions({ route }) {
   const styles = useStyles();
   const flow = useRideOptions();
   const { quote, option } = flow;
+  // In the footer, so that the shared price is never on screen without the private one.
+  const priceFootnote = option && getPriceFootnote(option);
   const continueLabel = option
     ? t('booking.options.continue', { price: formatPrice(option.price.total_cents) })
     : t('common.continue');
@@ -30,12 +32,17 @@ function RideOptions({ route }) {
     <Screen
       header={<Header title={t('booking.options.title')} step={2} stepCount={3} />}
       footer={
+        <>
+        {priceFootnote && (
+          <Text variant="small" color="textSecondary" align="center">{priceFootnote}</Text>
+        )}
         <Button
           label={continueLabel}
           isLoading={flow.isUpdating}
           isDisabled={!flow.canContinue}
           onPress={flow.openConfirmation}
         />
+        </>
       }
     >
       <BookingChildNotice />
@@ -57,7 +64,7 @@ function RideOptions({ route }) {
         <ExtrasRow />
       </Card>
       {option && <TransportNumberField service={option.service} />}
-      {option && <PriceBreakdown price={option.price} footnote={getPriceFootnote(option)} />}
+      {option && <PriceBreakdown price={option.price} />}
     </Screen>
   );
 }

@@ -38,6 +38,7 @@ function Surroundings({ surroundings, picker }) {
   return (
     <>
       <SheetTitle title={title} hint={t(`${textKey}Hint`, { radius })} />
+      {!hasMeetingPoints && <AddressForm onSelect={picker.selectSearchResult} />}
       <Column gap="sm" role="radiogroup" aria-label={title}>
         {picker.candidates.map((candidate, index) => (
           <CandidateRow
@@ -48,7 +49,6 @@ function Surroundings({ surroundings, picker }) {
           />
         ))}
       </Column>
-      {!hasMeetingPoints && <AddressForm onSelect={picker.selectSearchResult} />}
     </>
   );
 }

@@ -7,7 +7,6 @@ import { getNextBookingRoute } from '../../../../hooks/useStartBooking';
 import { isSamePoint } from '../../../../utils/geometry';
 import {
   convertNamedLocation,
-  findServiceProblem,
   listCandidates,
 } from '../../../../utils/rideLocations';
 
@@ -16,15 +15,13 @@ export const MEETING_POINT_RADIUS_M = 150;
 const SEARCH_CIRCLE_ZOOM = 15.2;
 const DESTINATION_KINDS = ['airport', 'station'];
 
-function getMapContent(point, surroundings) {
-  if (!point) return {};
-  const circle = { center: point, radiusM: MEETING_POINT_RADIUS_M };
-  // An unserved point keeps the whole area in view, which shows where to choose instead.
-  const isServed = surroundings && !findServiceProblem(surroundings);
-  const isPending = !surroundings;
+/** The camera follows `point` once it is known to be served, and otherwise stays where it is. */
+function useMapContent(point, isServed) {
+  const [center, setCenter] = useState(null);
+  if (isServed && center !== point) setCenter(point);
   return {
-    circle,
-    focus: isServed || isPending ? { center: point, zoom: SEARCH_CIRCLE_ZOOM } : null,
+    circle: point && { center: point, radiusM: MEETING_POINT_RADIUS_M },
+    focus: center && { center, zoom: SEARCH_CIRCLE_ZOOM },
   };
 }
 
@@ -39,6 +36,7 @@ export function usePointPicker({ end, point: initialPoint = null, isEditing = fa
   const surroundings = useSurroundings(point);
 
   const candidates = surroundings.data ? listCandidates(point, surroundings.data) : [];
+  const mapContent = useMapContent(point, candidates.length > 0);
   const otherEnd = end === 'pickup' ? draft.dropoff : draft.pickup;
   const isOtherEnd = (location) => Boolean(otherEnd) && isSamePoint(location, otherEnd);
 
@@ -76,7 +74,7 @@ export function usePointPicker({ end, point: initialPoint = null, isEditing = fa
     selectedLocation: candidates[selectedIndex] ?? null,
     searchText,
     isSearching,
-    mapContent: getMapContent(point, surroundings.data),
+    mapContent,
     isOtherEnd,
     setSearchText,
     openSearch: () => setIsSearching(true),

@@ -56,11 +56,13 @@ export function PickupTimeRow({ pickupAt, isInitiallyOpen = false }) {
           <Chip
             label={t('booking.time.now')}
             isSelected={isNow}
+            style={styles.chip}
             onPress={() => updateDraft({ scheduledAt: null })}
           />
           <Chip
             label={isNow ? t('booking.time.later') : formatDateTime(scheduledAt, now)}
             isSelected={!isNow}
+            style={styles.chip}
             onPress={() => setIsPickerOpen(true)}
           />
         </Row>
@@ -89,6 +91,7 @@ export function PickupTimeRow({ pickupAt, isInitiallyOpen = false }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { paddingVertical: spacing.xs },
+  row: { paddingVertical: spacing.sm - 2 },
+  chip: { paddingHorizontal: spacing.md - 2 },
   choices: { flexShrink: 1 },
 }));
