@@ -38,9 +38,9 @@ test('a new user signs up, books with a card and cancels', async ({ server, open
   await pressBook(page);
   await expect(getVisibleText(page, /^Confirmed$/).first()).toBeVisible();
   await page.getByRole('button', { name: 'Cancel', exact: true }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Cancel/ }).click();
+  await getButton(page, 'Cancel for free').click();
 
-  await expect(getVisibleText(page, /^Cancelled$/).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ride cancelled' })).toBeVisible();
 });
 
 test('a returning rider books again in three taps from Home', async ({ server, openApp }) => {

@@ -12,7 +12,8 @@ import {
   typeSearch,
 } from '../support/bookingFlow.js';
 import { defineAppScreen, navigateTo } from '../support/capture.js';
-import { createVehicle } from '../support/fleet.js';
+import { performActions } from '../support/driving.js';
+import { assignRide, createVehicle } from '../support/fleet.js';
 import { buyPlan, saveCard, topUp } from '../support/money.js';
 import {
   BRIANCON_STATION,
@@ -51,6 +52,16 @@ async function arrangeRides({ server, user }) {
     payer: DECLINED_CARD_PAYER,
   });
   return { unpaidRide };
+}
+
+/** Completes one ride and cancels another. */
+async function arrangeHistory({ server, user }) {
+  const { driver } = await createVehicle(server);
+  const cancelledRide = await bookRide(user, { pickup: LE_MONETIER });
+  await user.post(`/rides/${cancelledRide.id}/cancel`, {});
+  const ride = await bookRide(user, { scheduled_at: null, passengers: 2 });
+  await assignRide(server, ride);
+  await performActions(driver, ride.id, 'start', 'pick_up', 'drop_off');
 }
 
 /** Another rider shares the default route this evening. */
@@ -137,7 +148,10 @@ defineAppScreen('ride-options-no-vehicle', {
 });
 
 defineAppScreen('ride-options-airport', {
-  arrange: arrangeMember,
+  async arrange({ server, user }) {
+    await arrangeMember({ server, user });
+    await server.setClock('2027-02-01T09:00:00Z');
+  },
   async open({ page }) {
     await choosePickup(page);
     await getButton(page, /^Turin airport/).click();
@@ -191,7 +205,7 @@ defineAppScreen('my-rides', {
 });
 
 defineAppScreen('my-rides-past', {
-  arrange: arrangeRides,
+  arrange: arrangeHistory,
   async open({ page }) {
     await page.getByRole('tab', { name: 'My rides' }).click();
     await page.getByRole('radio', { name: 'Past' }).click();

@@ -36,6 +36,7 @@ export function buildBookingRequest({ draft, option, payer, acceptsFallback }) {
     accepts_fallback: isShared && acceptsFallback,
     service: option.service,
     expected_total_cents: option.price.private_total_cents,
+    expected_pickup_at: draft.scheduledAt === null ? option.pickup_at : null,
     payer,
     bag_count: draft.bagCount,
     child_seat_count: draft.childSeatCount,

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useArea } from '../../hooks/area';
-import { useDraftActions } from '../../hooks/bookingDraft';
+import { useDraft, useDraftActions } from '../../hooks/bookingDraft';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, formatLongDate } from '../../i18n/format';
 import { isSamePoint } from '../../utils/geometry';
+import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { Card, Row } from '../Layout';
 import { Notice } from '../Notice';
@@ -20,22 +21,44 @@ function findRouteOption({ pickup, dropoff, options }, destinations = []) {
 /** Explains why `option` (default: the one for the route) is unavailable, and offers other times. */
 export function UnavailableNotice({ quote, option: selectedOption }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const { isShared } = useDraft();
   const { updateDraft } = useDraftActions();
   const { data: area } = useArea();
   const option = selectedOption ?? findRouteOption(quote, area?.destinations);
   const message = option.start_date
     ? t('booking.options.startsOnNotice', { date: formatLongDate(option.start_date) })
     : t(`booking.options.unavailable.${option.unavailable_reason}`);
-  if (quote.alternative_times.length === 0) return <Notice tone="warning" title={message} />;
+  const hasAlternatives = quote.alternative_times.length > 0;
+  const canShare = !isShared && option.matching_ride_count > 0 && !option.sharing_unavailable_reason;
+  if (!hasAlternatives && !canShare) return <Notice tone="warning" title={message} />;
   return (
     <Card>
       <Notice tone="warning" title={message} />
+      {hasAlternatives && <AlternativeTimes times={quote.alternative_times} />}
+      {canShare && (
+        <Button
+          label={t('booking.options.joinMatch')}
+          icon="groups"
+          variant="outline"
+          size="small"
+          onPress={() => updateDraft({ isShared: true })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function AlternativeTimes({ times }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { updateDraft } = useDraftActions();
+  return (
+    <>
       <Text variant="small" color="textSecondary">
         {t('booking.options.alternativeTimes')}
       </Text>
       <Row gap="sm" canWrap>
-        {quote.alternative_times.map((scheduledAt) => (
+        {times.map((scheduledAt) => (
           <Chip
             key={scheduledAt}
             icon="schedule"
@@ -44,6 +67,6 @@ export function UnavailableNotice({ quote, option: selectedOption }) {
           />
         ))}
       </Row>
-    </Card>
+    </>
   );
 }

@@ -21,7 +21,7 @@ function useStableValue(value) {
  * The served area, filling its parent. The camera moves whenever the value of `focus` or `padding`
  * changes. `focus` is `{points}`, `{center, zoom}`, or absent for an overview. `padding` is the
  * `{top, bottom}` that other views cover. `circle` is `{center, radiusM}`, and `routeLine` a list
- * of `[lng, lat]`. The other locations are `{lat, lng}`.
+ * of `[lng, lat]`. The other locations are `{lat, lng}`. `children` are further markers.
  *
  * Drawing is left to the `map` adapter: `MapView` takes style-specification `sources` and a
  * `camera`, and `Marker` attaches a view to a point.
@@ -39,6 +39,7 @@ export function AreaMap({
   hasMeetingPoints = false,
   onPress,
   onMeetingPointPress,
+  children,
 }) {
   const { t } = useTranslation();
   const { MapView } = useAdapters().map;
@@ -92,6 +93,7 @@ export function AreaMap({
         {pickup && <PickupMarker point={pickup} />}
         {dropoff && <DropoffMarker point={dropoff} />}
         {vehicle && <VehicleMarker point={vehicle} isStale={isVehicleStale} />}
+        {children}
       </MapView>
       {isLoading && (
         <ActivityIndicator

@@ -63,7 +63,7 @@ export function MapSheet({ maxHeightRatio = 0.5, footer, onHeightChange, childre
         onLayout={handleFooterLayout}
       >
         {footer && (
-          <Column gap="sm" style={styles.content}>
+          <Column gap="sm" style={styles.footerContent}>
             {footer}
           </Column>
         )}
@@ -95,6 +95,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   indicator: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  footerContent: { padding: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   footer: { backgroundColor: colors.card },
 }));

@@ -10,6 +10,7 @@ import { useLayoutHeight } from '../../../hooks/useLayoutHeight';
 import { HomeHero } from './components/HomeHero';
 import { NextRideCard } from './components/NextRideCard';
 import { RecentRoutes } from './components/RecentRoutes';
+import { RideVehicle } from './components/RideVehicle';
 import { useHomeFlow } from './hooks/useHomeFlow';
 import { useStyles } from './styles';
 
@@ -30,7 +31,9 @@ export function HomeScreen() {
         padding={{ top: topHeight, bottom: bottomHeight }}
         onPress={flow.pickPoint}
         onMeetingPointPress={flow.pickPoint}
-      />
+      >
+        {flow.trackedRide && <RideVehicle ride={flow.trackedRide} />}
+      </AreaMap>
       <View style={styles.overlay} onLayout={handleTopLayout}>
         <HomeHero />
         <Card isFloating gap="xs" style={styles.routeCard}>

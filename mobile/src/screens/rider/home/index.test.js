@@ -96,6 +96,13 @@ test('a ride in progress is drawn on the map', async () => {
   expect(getSource('reinette-route').data.features[0].geometry.coordinates).toEqual(ride.route_line);
 });
 
+test('a ride in progress shows its vehicle', async () => {
+  const ridePosition = { position: { ...NEAR_CHANTEMERLE, heading: 90 }, position_age_s: 5 };
+  await renderApp({ state: { rides: [buildRide({ state: 'en_route' })], ridePosition } });
+
+  expect(await screen.findByLabelText('Vehicle position')).toBeOnTheScreen();
+});
+
 test('meeting points stay on the map after a restart without a connection', async () => {
   await renderApp();
 

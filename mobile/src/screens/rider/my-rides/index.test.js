@@ -51,6 +51,12 @@ test('a cancelled ride shows its fee instead of its price', async () => {
   expect(screen.queryByText('20.00 €')).not.toBeOnTheScreen();
 });
 
+test('a ride with a receipt offers it', async () => {
+  await renderPastRide({ has_receipt: true });
+
+  expect(await findButton('Receipt')).toBeEnabled();
+});
+
 test('Book the return reverses the route', async () => {
   const { server, user } = await renderPastRide();
 

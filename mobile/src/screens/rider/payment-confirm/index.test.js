@@ -59,6 +59,14 @@ test('a paid booking is confirmed with haptics', async () => {
   expect(adapters.haptics.notifySuccess).toHaveBeenCalledTimes(1);
 });
 
+test('a booking for now carries the pickup time that the rider saw', async () => {
+  const { server, user } = await renderPaymentConfirm();
+
+  await pressButton(user, BOOK_BUTTON);
+
+  expect(getLastBody(server, 'POST /rides').expected_pickup_at).toBe('2027-01-14T09:12:00Z');
+});
+
 test('a shared booking is not sent without consent to the private price', async () => {
   const { server, user } = await renderSharedConfirm();
 
@@ -117,6 +125,16 @@ test('no_vehicle_available offers the alternative times', async () => {
   await pressButton(user, BOOK_BUTTON);
 
   expect(getLastBody(server, 'POST /rides').scheduled_at).toBe('2027-01-14T09:40:00Z');
+});
+
+test('a pickup time that slipped is shown before booking again', async () => {
+  const { server, user } = await renderPaymentConfirm();
+  server.state.quote = buildQuote({ options: { private: { pickup_at: '2027-01-14T09:45:00Z' } } });
+  server.refuseOnce('POST /rides', 409, 'no_vehicle_available', 'No vehicle is free.');
+
+  await pressButton(user, BOOK_BUTTON);
+
+  expect(await screen.findByText(/Your pickup time is now 10:45/)).toBeOnTheScreen();
 });
 
 test('credit_low tells a child the shortfall and that the parent knows', async () => {

@@ -74,10 +74,20 @@ test('an alternative time is quoted after one press', async () => {
   expect(getLastBody(server, 'POST /quotes').scheduled_at).toBe('2027-01-14T10:05:00Z');
 });
 
+test('a matching ride is offered when no vehicle is free', async () => {
+  const { server, user } = await renderQuote({
+    options: { private: { unavailable_reason: 'no_vehicle_available', matching_ride_count: 1 } },
+  });
+
+  await pressButton(user, 'Share a ride that is already going');
+
+  expect(getLastBody(server, 'POST /quotes').shared).toBe(true);
+});
+
 test('an airport route before the start date names that date', async () => {
   await renderQuote({ dropoff: AIRPORT_LOCATION, options: { private: WRONG_SERVICE } });
 
-  expect(await screen.findByText(/This service starts on 1 February 2027/)).toBeOnTheScreen();
+  expect(await screen.findByText(/open on 1 February 2027/)).toBeOnTheScreen();
 });
 
 test('the flight number is sent with an airport booking', async () => {

@@ -38,6 +38,7 @@ function useOwnDraft() {
 
 export function useHomeFlow() {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const draft = useOwnDraft();
   const { updateDraft } = useDraftActions();
   const area = useArea();
@@ -56,6 +57,7 @@ export function useHomeFlow() {
   return {
     draft,
     nextRide,
+    trackedRide: rideContent && isFocused ? nextRide : null,
     mapContent: { ...ends, userPoint, focus: userFocus ?? routeFocus },
     areaError: area.data ? null : area.error,
     reloadArea: area.refetch,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../../components';
+import { ReceiptButton } from '../../../../components/rides/ReceiptButton';
 import { useIsOnline } from '../../../../hooks/connectivity';
 import { useStartBooking } from '../../../../hooks/useStartBooking';
 import { createStyles } from '../../../../styles/theme';
@@ -41,6 +42,7 @@ export function RideActions({ ride }) {
           onPress={() => bookReturn(ride)}
         />
       )}
+      {ride.has_receipt && <ReceiptButton ride={ride} style={styles.button} />}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice } from '../../../../components';
 import { useProfile } from '../../../../hooks/profile';
-import { formatPrice } from '../../../../i18n/format';
+import { formatPrice, formatTime } from '../../../../i18n/format';
 import { getErrorMessage } from '../../../../services/apiError';
 import { FallbackConsent } from './FallbackConsent';
 
@@ -29,7 +29,7 @@ export function BookingFooter({ flow }) {
   if (!flow.option) return <Button label={t('common.continue')} isDisabled />;
   return (
     <>
-      <RefusalNotice error={booking.error} />
+      <RefusalNotice error={booking.error} option={flow.option} />
       {flow.isShared && (
         <FallbackConsent
           amountCents={amountCents}
@@ -49,11 +49,15 @@ export function BookingFooter({ flow }) {
   );
 }
 
-function RefusalNotice({ error }) {
+function RefusalNotice({ error, option }) {
   const { t } = useTranslation();
   const isChild = useProfile().role === 'child';
-  // The reloaded quote reports this refusal, together with the alternative times.
-  if (error?.code === 'no_vehicle_available') return null;
+  if (error?.code === 'no_vehicle_available') {
+    // Without a new pickup time, `UnavailableNotice` reports the refusal and the alternatives.
+    if (!option.available) return null;
+    const time = formatTime(option.pickup_at);
+    return <Notice tone="warning" message={t('booking.confirm.newPickupTime', { time })} />;
+  }
   if (error?.code === 'credit_low' && isChild) {
     return (
       <Notice
