@@ -21,8 +21,8 @@ from reinette.rules.trip_plans import Routing, TripPlan
 
 CUT_HORIZON = timedelta(hours=3)
 CUT_INTERVAL = timedelta(minutes=10)
-# Whole runs first (None), then single trips, which fit where a long run does not.
-RUN_LENGTH_LIMITS = (None, 1)
+# Whole runs first (None), then one or two trips, which fit where a long run does not.
+RUN_LENGTH_LIMITS = (None, 1, 2)
 # Keeps a run where it is unless moving it saves more than this.
 MIN_SAVING_M = 100
 # The cost of leaving a run on a vehicle that can no longer serve it on time.
