@@ -1,6 +1,7 @@
 """The dependencies that every use case receives."""
 
-from dataclasses import dataclass
+import asyncio
+from dataclasses import dataclass, field
 
 from reinette.clock import Clock
 from reinette.database import Database
@@ -16,6 +17,9 @@ class AppContext:
     clock: Clock
     database: Database
     event_hub: EventHub
+    # Bookings run one at a time under the schedule lock. The rest of the queue waits here, where
+    # it holds no pooled connection.
+    booking_semaphore: asyncio.Semaphore = field(default_factory=lambda: asyncio.Semaphore(2))
 
 
 def create_context(settings: Settings, gateways: Gateways, clock: Clock) -> AppContext:

@@ -1,21 +1,14 @@
 """Booking: one transaction reserves a vehicle, stores the ride and starts its payment."""
 
-import random
 import secrets
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import Row, text
-from sqlmodel.ext.asyncio.session import AsyncSession
-
-from reinette.clock import to_local_date
 from reinette.context import AppContext
 from reinette.errors.accounts import ProfileIncompleteError
-from reinette.errors.fleet import NoVehicleAvailableError
 from reinette.errors.payments import CreditLowError
 from reinette.errors.rides import (
     FallbackConsentRequiredError,
-    PriceChangedError,
     TooManyUnpaidRidesError,
 )
 from reinette.geo.area import Area
@@ -29,7 +22,7 @@ from reinette.schemas.rides import BookingRequest
 from reinette.services import offers, ride_checkout
 from reinette.services.area import get_area
 from reinette.services.audit import record_audit_entry
-from reinette.services.member_discounts import get_member_discount_pct
+from reinette.services.booking_checks import choose_slot, confirm_price, load_earlier_rides
 from reinette.services.offers import OfferQuery
 from reinette.services.rate_limits import RateLimit, enforce_rate_limit
 from reinette.services.ride_access import lock_ride
@@ -37,34 +30,12 @@ from reinette.services.ride_events import record_ride_event
 from reinette.services.ride_notifications import notify_credit_low
 from reinette.services.ride_payments import lock_ride_payment
 from reinette.services.riders import get_rider
-from reinette.services.slots import Slot
 from reinette.services.tariffs import get_tariffs
 from reinette.services.trips import lock_schedule, reserve_slot
 
 BOOKING_LIMIT = RateLimit("bookings_per_user", max_requests=60, window=timedelta(minutes=10))
-# No 0, 1, I, L or O, which are confused when read aloud or copied.
-REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-REFERENCE_LENGTH = 6
-# At a million rides, all of them are taken in one booking out of 10^11.
-REFERENCE_CANDIDATE_COUNT = 4
-
 # A declined ride reserves a vehicle at no cost, so one rider could otherwise block the fleet.
 MAX_DECLINED_RIDES = 3
-# How much later than quoted the pickup of a booking for "now" may be.
-PICKUP_TOLERANCE = timedelta(minutes=5)
-
-# One round trip, because it runs under the schedule lock.
-EARLIER_RIDES_STATEMENT = text("""
-    SELECT
-        (SELECT id FROM ride WHERE booked_by = :booked_by AND idempotency_key = :idempotency_key)
-            AS repeated_ride_id,
-        (SELECT count(*) FROM ride
-            WHERE rider_id = :rider_id AND ended_at IS NULL AND payment_status = 'declined')
-            AS declined_count,
-        (SELECT candidate FROM unnest(CAST(:references AS text[])) AS candidate
-            WHERE NOT EXISTS (SELECT FROM ride WHERE reference = candidate) LIMIT 1)
-            AS free_reference
-""")
 
 
 async def book_ride(
@@ -90,7 +61,7 @@ async def store_booking(
     context: AppContext, area: Area, user: Profile, request: BookingRequest, idempotency_key: str
 ) -> tuple[Ride, Payment | None]:
     tariffs = await get_tariffs(context)
-    async with context.database.begin() as session:
+    async with context.booking_semaphore, context.database.begin() as session:
         await lock_schedule(session)
         rider = await get_rider(session, user, request.rider_id)
         earlier_rides = await load_earlier_rides(session, user, rider, idempotency_key)
@@ -126,64 +97,6 @@ async def store_booking(
                 session, user, "ride.booked", ride.reference, now, price_cents=ride.price_cents
             )
     return ride, payment
-
-
-def generate_reference() -> str:
-    return "".join(random.choices(REFERENCE_ALPHABET, k=REFERENCE_LENGTH))
-
-
-async def load_earlier_rides(
-    session: AsyncSession, user: Profile, rider: Profile, idempotency_key: str
-) -> Row[Any]:
-    parameters = {
-        "booked_by": user.id,
-        "rider_id": rider.id,
-        "idempotency_key": idempotency_key,
-        "references": [generate_reference() for _ in range(REFERENCE_CANDIDATE_COUNT)],
-    }
-    connection = await session.connection()
-    return (await connection.execute(EARLIER_RIDES_STATEMENT, parameters)).one()
-
-
-async def choose_slot(
-    session: AsyncSession, query: OfferQuery, request: BookingRequest
-) -> tuple[Slot, datetime]:
-    """Return the slot to reserve and the booked time. A shared request prefers to join a trip."""
-    service = request.service
-    # Checked first as well, so that a closed service is not reported as a busy fleet.
-    if request.scheduled_at and (
-        refusal := offers.find_service_refusal(query, service, request.scheduled_at)
-    ):
-        raise refusal
-    matches = []
-    if request.shared:
-        matches = await offers.find_offer_matches(session, query, service, max_count=1)
-    if matches:
-        slot, scheduled_at = matches[0].slot, matches[0].scheduled_at
-    else:
-        slot = await offers.find_own_slot(session, query, (service,))
-        scheduled_at = slot.pickup_at
-    refusal = offers.find_service_refusal(query, service, scheduled_at)
-    if request.shared and not refusal:
-        refusal = offers.find_sharing_refusal(query, scheduled_at, has_match=bool(matches))
-    if refusal:
-        raise refusal
-    quoted_at = None if request.scheduled_at else request.expected_pickup_at
-    if quoted_at and slot.pickup_at > quoted_at + PICKUP_TOLERANCE:
-        raise NoVehicleAvailableError(alternative_times=[scheduled_at])
-    return slot, scheduled_at
-
-
-async def confirm_price(
-    session: AsyncSession, query: OfferQuery, request: BookingRequest, scheduled_at: datetime
-) -> Price:
-    """Return the private price, provided that it is the one the rider saw."""
-    local_date = to_local_date(scheduled_at)
-    discount_pct = await get_member_discount_pct(session, query.rider.id, local_date)
-    price = offers.calculate_private_price(query, request.service, discount_pct)
-    if price.total_cents != request.expected_total_cents:
-        raise PriceChangedError(total_cents=price.total_cents)
-    return price
 
 
 def build_ride_fields(query: OfferQuery, request: BookingRequest, price: Price) -> dict[str, Any]:

@@ -4,12 +4,21 @@ import math
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlmodel import col, delete
 
 from reinette.context import AppContext
 from reinette.errors.base import RateLimitedError
 from reinette.models.rate_limits import RateLimitCounter
+
+# Built once, because it runs on every quote and booking.
+COUNT_STATEMENT = text("""
+    INSERT INTO rate_limit_counter (key, window_ends_at, request_count)
+    VALUES (:key, :window_ends_at, 1)
+    ON CONFLICT (key, window_ends_at)
+        DO UPDATE SET request_count = rate_limit_counter.request_count + 1
+    RETURNING request_count
+""")
 
 
 @dataclass(frozen=True)
@@ -31,17 +40,10 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: obj
     """
     now = context.clock.now()
     window_ends_at = calculate_window_end(now, limit.window)
-    statement = (
-        insert(RateLimitCounter)
-        .values(key=f"{limit.name}:{subject}", window_ends_at=window_ends_at, request_count=1)
-        .on_conflict_do_update(
-            index_elements=["key", "window_ends_at"],
-            set_={"request_count": RateLimitCounter.request_count + 1},
-        )
-        .returning(col(RateLimitCounter.request_count))
-    )
+    parameters = {"key": f"{limit.name}:{subject}", "window_ends_at": window_ends_at}
     async with context.database.begin() as session:
-        request_count = (await session.exec(statement)).scalar_one()
+        connection = await session.connection()
+        request_count = (await connection.execute(COUNT_STATEMENT, parameters)).scalar_one()
     if request_count > limit.max_requests:
         raise RateLimitedError(
             retry_after_min=math.ceil((window_ends_at - now) / timedelta(minutes=1))
