@@ -89,6 +89,9 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   dragArea: { flex: 1, pointerEvents: 'box-none' },
   background: {
     ...shadows.sheet,
+    // In dark mode the shadow alone does not separate the sheet from the map.
+    borderTopWidth: 1,
+    borderColor: colors.track,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components';
+import { useIsOnline } from '../../../../hooks/connectivity';
 import { useNow } from '../../../../hooks/useNow';
 import { POSITION_INTERVAL_MS } from '../../../../services/driver/driverSync';
 
@@ -11,18 +12,18 @@ const APPEARANCES = {
   off: { tone: 'danger', icon: 'location-disabled' },
 };
 
-function getStatus({ trip, lastPosition, entries, refusalMessage }, now) {
+function getStatus({ trip, lastPosition, entries, refusalMessage }, isOnline, now) {
   if (!trip || refusalMessage) return 'off';
   if (!lastPosition || now - Date.parse(lastPosition.recorded_at) > MAX_POSITION_AGE_MS) {
     return 'searching';
   }
   // A single entry is the request in flight.
-  return entries.length > 1 ? 'queued' : 'on';
+  return !isOnline || entries.length > 1 ? 'queued' : 'on';
 }
 
 /** Reports what is really happening to positions, not merely that updates were requested. */
 export function SharingBadge({ positionState }) {
   const { t } = useTranslation();
-  const status = getStatus(positionState, useNow(POSITION_INTERVAL_MS));
+  const status = getStatus(positionState, useIsOnline(), useNow(POSITION_INTERVAL_MS));
   return <Badge label={t(`driver.sharing.${status}`)} {...APPEARANCES[status]} />;
 }

@@ -23,7 +23,7 @@ export function Headline({ ride, tracking }) {
             {t('rideStatus.childRide', { name: ride.rider_first_name })}
           </Text>
         )}
-        <Row gap="xs" justify="space-between" canWrap>
+        <Row gap="xs" justify="space-between" style={styles.titleRow}>
           <Text variant="h2" role="heading" aria-live="polite" style={styles.title}>
             {title}
           </Text>
@@ -50,6 +50,8 @@ export function Headline({ ride, tracking }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   overline: { textTransform: 'uppercase' },
+  // On a narrow screen the badge moves above the title.
+  titleRow: { flexWrap: 'wrap-reverse' },
   title: { flexShrink: 1 },
   segment: { flex: 1, height: 5, borderRadius: radii.round, backgroundColor: colors.track },
   reached: { backgroundColor: colors.primary },
