@@ -51,6 +51,13 @@
     @apply outline-2 outline-offset-2 outline-primary;
   }
 
+  select.control {
+    appearance: none;
+    background: no-repeat right 0.625rem center / 1rem
+      url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='%23495057' stroke-width='2' stroke-linecap='round'%3E%3Cpath d='m6 9 6 6 6-6'/%3E%3C/svg%3E");
+    padding-right: 2rem !important;
+  }
+
   button:enabled {
     cursor: pointer;
   }

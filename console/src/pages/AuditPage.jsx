@@ -4,7 +4,7 @@ import AuditDetails from '../components/audit/AuditDetails';
 import { formatAction, formatSubject } from '../components/audit/auditText';
 import {
   DataTable,
-  DateFilter,
+  DateRangeFilter,
   EmptyState,
   FilterBar,
   PageHeader,
@@ -49,8 +49,7 @@ export default function AuditPage() {
           label={t('common:roles.operator')}
           options={operatorOptions}
         />
-        <DateFilter filters={filters} name="from_date" label={t('common:filters.from')} />
-        <DateFilter filters={filters} name="to_date" label={t('common:filters.to')} />
+        <DateRangeFilter filters={filters} />
       </FilterBar>
       <DataTable
         label={t('title')}

@@ -33,7 +33,17 @@ export default function CustomersPage() {
     label: t(`common:roles.${role}`),
   }));
   const columns = [
-    { title: t('common:fields.name'), render: (customer) => <CustomerLink customer={customer} /> },
+    {
+      title: t('common:fields.name'),
+      render: (customer) => (
+        <>
+          <CustomerLink customer={customer} />
+          {customer.parent_name && (
+            <p className="text-xs text-secondary">{t('childOf', { name: customer.parent_name })}</p>
+          )}
+        </>
+      ),
+    },
     {
       title: t('type'),
       render: ({ role }) => <Badge tone={ROLE_TONES[role]}>{t(`common:roles.${role}`)}</Badge>,

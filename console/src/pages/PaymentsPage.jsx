@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  DateFilter,
+  DateRangeFilter,
   DownloadButton,
   FilterBar,
   Notice,
@@ -70,8 +70,7 @@ export default function PaymentsPage() {
           label={t('columns.purpose')}
           options={PURPOSES.map((value) => ({ value, label: t(`purposes.${value}`) }))}
         />
-        <DateFilter filters={filters} name="from_date" label={t('common:filters.from')} />
-        <DateFilter filters={filters} name="to_date" label={t('common:filters.to')} />
+        <DateRangeFilter filters={filters} />
       </FilterBar>
       <PaymentTable query={payments} filters={filters} onRefund={setPaymentToRefund} />
       {paymentToRefund && (

@@ -14,7 +14,7 @@ CONTENT_SECURITY_POLICY = "; ".join(
         "style-src 'self'",
         "font-src 'self'",
         "connect-src 'self'",
-        # The icons of the map's controls are data: URLs in its style sheet.
+        # The style sheets hold their icons as data: URLs.
         "img-src 'self' data:",
         "base-uri 'none'",
         "form-action 'none'",

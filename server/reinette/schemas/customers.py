@@ -43,6 +43,10 @@ class CustomerRow(Contact):
     created_at: datetime
 
 
+class CustomerSearchRow(CustomerRow):
+    parent_name: str | None
+
+
 class CustomerMembership(ResponseModel):
     plan: PlanCode
     starts: date

@@ -5,6 +5,7 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import func
+from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,7 +18,12 @@ from reinette.models.rides import Ride
 from reinette.rules.phone_numbers import normalize_phone_number
 from reinette.rules.ride_states import RideState
 from reinette.schemas.base import Page
-from reinette.schemas.customers import CustomerDetail, CustomerQuery, CustomerRequest, CustomerRow
+from reinette.schemas.customers import (
+    CustomerDetail,
+    CustomerQuery,
+    CustomerRequest,
+    CustomerSearchRow,
+)
 from reinette.services.audit import record_audit_entry
 from reinette.services.children import list_own_children
 from reinette.services.list_filters import build_profile_condition
@@ -26,22 +32,26 @@ from reinette.services.riders import RIDING_ROLES
 from reinette.services.saved_cards import get_payment_options
 from reinette.services.staff import save_profile
 
+PARENT = aliased(Profile)
+PARENT_NAME = select(PARENT.name).where(PARENT.id == Profile.parent_id).label("parent_name")
 
-async def search_customers(context: AppContext, query: CustomerQuery) -> Page[CustomerRow]:
-    statement = select(Profile).where(
+
+async def search_customers(context: AppContext, query: CustomerQuery) -> Page[CustomerSearchRow]:
+    statement = select(Profile, PARENT_NAME).where(
         col(Profile.role).in_([query.role] if query.role else RIDING_ROLES),
         col(Profile.deleted_at).is_(None),
         build_profile_condition(query.q),
     )
     async with context.database.read() as session:
-        profiles, next_cursor = await fetch_page(
+        rows, next_cursor = await fetch_page(
             session,
             statement,
             query,
             sort_columns=(col(Profile.created_at), col(Profile.id)),
-            get_sort_key=lambda profile: (profile.created_at, profile.id),
+            get_sort_key=lambda row: (row.Profile.created_at, row.Profile.id),
         )
-    return Page[CustomerRow](items=profiles, next_cursor=next_cursor)
+    items = [CustomerSearchRow(**profile.model_dump(), parent_name=name) for profile, name in rows]
+    return Page[CustomerSearchRow](items=items, next_cursor=next_cursor)
 
 
 async def get_customer_detail(context: AppContext, customer_id: UUID) -> CustomerDetail:

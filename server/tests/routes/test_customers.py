@@ -63,6 +63,14 @@ async def test_list_is_filtered_by_role(client, context, operator):
     assert await search_names(client, operator, role="child") == ["Léa"]
 
 
+async def test_child_is_listed_with_the_name_of_the_parent(client, context, operator):
+    await create_child(context, await create_parent(context))
+
+    response = await client.get("/operator/customers?q=léa", headers=operator.headers)
+
+    assert response.json()["items"][0]["parent_name"] == "Claire Martin"
+
+
 async def test_detail_has_the_plan_and_the_saved_card(client, context, operator, rider):
     await create_membership(context, rider)
     await save_card(context, rider)

@@ -4,6 +4,8 @@ import { formatDate, formatNumber, formatPrice } from '../../utils/formatters';
 const DATE_NAMES = ['start_date', 'starts', 'ends'];
 const COORDINATE_NAMES = ['lat', 'lng', 'base_lat', 'base_lng'];
 const COORDINATE_DIGITS = 5;
+// Left out when zero.
+const OPTIONAL_COUNT_NAMES = ['delay_min', 'time_off_count', 'affected_trip_count'];
 // The subject of these actions is a code, which has a text under the given key.
 const SUBJECT_KEYS = {
   'service_type.updated': 'common:services',
@@ -34,6 +36,8 @@ function formatValue(name, value) {
 /** Returns `[label, text]` for each detail that has a label. The others are internal ids. */
 export function listDetails(details) {
   return Object.entries(i18n.t('audit:details', { returnObjects: true }))
-    .filter(([name]) => name in details)
+    .filter(
+      ([name]) => name in details && !(details[name] === 0 && OPTIONAL_COUNT_NAMES.includes(name)),
+    )
     .map(([name, label]) => [label, formatValue(name, details[name])]);
 }

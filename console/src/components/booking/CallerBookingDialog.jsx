@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../common';
 import { FormDialog } from '../forms';
 import CallerField from './CallerField';
 import QuotePanel from './QuotePanel';
@@ -9,20 +10,25 @@ import { useCallerBooking } from './useCallerBooking';
 export default function CallerBookingDialog({ initialCustomer, onClose }) {
   const { t } = useTranslation('booking');
   const booking = useCallerBooking(initialCustomer);
-  const { option } = booking;
+  const { option, isOutcomeUnknown } = booking;
+
+  function getSubmitLabel() {
+    if (isOutcomeUnknown) return t('common:actions.retry');
+    return option ? t('submitAmount', { cents: option.price.private_total_cents }) : t('submit');
+  }
+
   return (
     <FormDialog
       title={t('title')}
       size="large"
       form={booking.form}
-      submitLabel={
-        option ? t('submitAmount', { cents: option.price.private_total_cents }) : t('submit')
-      }
+      submitLabel={getSubmitLabel()}
       isSubmitDisabled={!booking.canSubmit}
       onSubmit={booking.submit}
       onClose={onClose}
     >
-      <div className="grid gap-6 md:grid-cols-[4fr_3fr]">
+      {isOutcomeUnknown && <Notice tone="warning">{t('outcomeUnknown')}</Notice>}
+      <div inert={isOutcomeUnknown} className="grid gap-6 inert:opacity-50 md:grid-cols-[4fr_3fr]">
         <div className="flex min-w-0 flex-col gap-3">
           <CallerField />
           <TripFields

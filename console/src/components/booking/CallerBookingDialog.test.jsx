@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react';
 import { expect, test, vi } from 'vitest';
-import { createRefusal } from '../../../test/fakeApi';
+import { createRefusal, failNetwork } from '../../../test/fakeApi';
 import { buildCustomer, buildPrice } from '../../../test/fixtures';
 import { renderPage } from '../../../test/render';
 import CallerBookingDialog from './CallerBookingDialog';
@@ -120,4 +120,26 @@ test('a changed price is shown after its refusal', async () => {
   await clickBook(user);
 
   expect(await screen.findByText(/^Book · 22\.00/)).toBeTruthy();
+});
+
+test('Retry after a lost response repeats the request, although the credit has changed', async () => {
+  const customer = buildCustomer({ saved_card: { last4: '4242' } });
+  const book = vi
+    .fn(() => ({ id: 'ride-1', reference: 'K7M2QX' }))
+    .mockImplementationOnce(failNetwork);
+  const getCustomer = () =>
+    book.mock.calls.length > 0 ? { ...customer, credit_cents: 0 } : customer;
+  const { user, getRequests } = await enterRide({
+    api: { [BOOK_ROUTE]: book, 'GET /operator/customers/customer-1': getCustomer },
+  });
+  await clickBook(user);
+  await screen.findByText(/^0\.00/);
+
+  await user.click(screen.getByText('Retry'));
+
+  await screen.findByText('Ride K7M2QX is booked.');
+  const [firstKey, secondKey] = getRequests(BOOK_ROUTE).map(
+    ({ headers }) => headers['Idempotency-Key'],
+  );
+  expect(secondKey).toBe(firstKey);
 });

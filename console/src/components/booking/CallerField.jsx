@@ -19,9 +19,9 @@ export default function CallerField() {
   const { setValue } = useFormContext();
   const [isCreating, setIsCreating] = useState(false);
 
-  function describeCustomer({ name, role, phone, email }) {
+  function describeCustomer({ name, parent_name, phone, email }) {
     const details = [
-      role === 'child' && t('common:roles.child'),
+      parent_name && t('customers:childOf', { name: parent_name }),
       phone && formatPhone(phone),
       email,
     ];

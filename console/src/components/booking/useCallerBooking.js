@@ -65,8 +65,15 @@ export function useCallerBooking(initialCustomer) {
         : t('success', { reference: ride.reference }),
   });
 
+  // The ride may exist and have changed the credit and the quote. Only the identical request has
+  // the same idempotency key, so it is the only one that cannot book twice.
+  const isOutcomeUnknown = booking.isError && !booking.error.isRefusal;
+
   async function submit(validValues) {
-    const ride = await booking.mutateAsync(buildBookingRequest(validValues, option, payerMethod));
+    const request = isOutcomeUnknown
+      ? booking.variables
+      : buildBookingRequest(validValues, option, payerMethod);
+    const ride = await booking.mutateAsync(request);
     navigate(`/rides/${ride.id}`);
   }
 
@@ -84,7 +91,8 @@ export function useCallerBooking(initialCustomer) {
     option,
     payerMethods,
     payerMethod,
-    canSubmit: Boolean(option && payerMethod),
+    isOutcomeUnknown,
+    canSubmit: isOutcomeUnknown || Boolean(option && payerMethod),
     setService,
     setPayerMethod,
     selectTime,

@@ -27,7 +27,7 @@ export default function Dialog({ title, description, size = 'medium', onClose, c
     <HeadlessDialog
       open
       onClose={() => onClose()}
-      className="fixed inset-0 z-40 flex items-center justify-center p-4"
+      className="fixed inset-0 z-40 flex items-start justify-center p-4 pt-[8dvh]"
     >
       <DialogBackdrop className="fixed inset-0 bg-deep/50" />
       <DialogPanel

@@ -2,6 +2,7 @@
 import { Search } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useDraftValue } from '../../hooks/useDraftValue';
+import { useToday } from '../../hooks/useServerTime';
 import Button from './Button';
 
 const MAX_SEARCH_LENGTH = 80;
@@ -27,7 +28,7 @@ export function SearchFilter({ filters, name = 'q', label }) {
     filters.update({ [name]: value }),
   );
   return (
-    <div className="relative max-w-md grow basis-64">
+    <div className="relative max-w-md grow basis-56">
       <Search aria-hidden className="absolute top-3 left-3 size-4 text-secondary" />
       <input
         type="search"
@@ -51,7 +52,7 @@ export function SelectFilter({ filters, name, label, options }) {
       <select
         value={filters.values[name]}
         onChange={(event) => filters.update({ [name]: event.target.value })}
-        className={`${CONTROL_CLASSES} max-w-56 min-w-32`}
+        className={`${CONTROL_CLASSES} max-w-48 min-w-28`}
       >
         <option value="">{t('filters.all')}</option>
         {options.map((option) => (
@@ -64,7 +65,7 @@ export function SelectFilter({ filters, name, label, options }) {
   );
 }
 
-export function DateFilter({ filters, name, label }) {
+function DateFilter({ filters, name, label }) {
   // While its year is being typed, a date input reports years such as 0002.
   const [draft, setDraft] = useDraftValue(filters.values[name], (value) => {
     if (value === '' || /^20\d\d-/.test(value)) filters.update({ [name]: value });
@@ -81,5 +82,23 @@ export function DateFilter({ filters, name, label }) {
         className={CONTROL_CLASSES}
       />
     </label>
+  );
+}
+
+/** Edits the filters `from_date` and `to_date`. */
+export function DateRangeFilter({ filters }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <div className="flex flex-wrap items-end gap-3">
+      <DateFilter filters={filters} name="from_date" label={t('filters.from')} />
+      <DateFilter filters={filters} name="to_date" label={t('filters.to')} />
+      <Button
+        variant="secondary"
+        onClick={() => filters.update({ from_date: today, to_date: today })}
+      >
+        {t('filters.today')}
+      </Button>
+    </div>
   );
 }

@@ -11,7 +11,9 @@ function getAlignClass(column) {
 export default function Table({ label, columns, rows, getRowKey = (row) => row.id, onRowClick }) {
   function handleRowClick(event, row) {
     const isOnControl = event.target.closest('a, button, input, label');
-    if (!isOnControl && !getSelection().toString()) onRowClick?.(row);
+    // React also delivers the clicks of a dialog that a cell renders in a portal.
+    const isInRow = event.currentTarget.contains(event.target);
+    if (isInRow && !isOnControl && !getSelection().toString()) onRowClick?.(row);
   }
 
   return (

@@ -12,7 +12,7 @@ export { default as DownloadButton } from './DownloadButton';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorBoundary } from './ErrorBoundary';
 export { default as ErrorState } from './ErrorState';
-export { DateFilter, FilterBar, SearchFilter, SelectFilter } from './Filters';
+export { DateRangeFilter, FilterBar, SearchFilter, SelectFilter } from './Filters';
 export { default as IconBadge } from './IconBadge';
 export { default as IconButton } from './IconButton';
 export { default as Notice } from './Notice';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DateFilter, FilterBar, SearchFilter, SelectFilter } from '../common';
+import { DateRangeFilter, FilterBar, SearchFilter, SelectFilter } from '../common';
 
 export const RIDE_FILTER_NAMES = ['q', 'state', 'service', 'from_date', 'to_date'];
 
@@ -22,8 +22,7 @@ export default function RideFilters({ filters }) {
         label={t('fields.service')}
         options={listOptions('common:services')}
       />
-      <DateFilter filters={filters} name="from_date" label={t('common:filters.from')} />
-      <DateFilter filters={filters} name="to_date" label={t('common:filters.to')} />
+      <DateRangeFilter filters={filters} />
     </FilterBar>
   );
 }

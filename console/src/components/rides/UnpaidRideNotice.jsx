@@ -9,7 +9,10 @@ import AdjustCreditButton from '../customers/AdjustCreditButton';
 export default function UnpaidRideNotice({ ride }) {
   const { t } = useTranslation('rides');
   const { data: customer } = useCustomer(ride.rider.id);
-  const payment = useAction((method) => payRide(ride.id, method));
+  const payment = useAction(async (method) => {
+    const { payment_status } = await payRide(ride.id, method);
+    if (payment_status === 'declined') throw new Error(t('unpaid.declinedAgain'));
+  });
   const time = formatTime(ride.payment_due_at);
   if (ride.payment_status !== 'declined')
     return <Notice tone="warning">{t('unpaid.pending', { time })}</Notice>;

@@ -8,7 +8,13 @@ from fastapi import APIRouter, Query
 
 from reinette.routes.dependencies import Context, Operator
 from reinette.schemas.base import Page
-from reinette.schemas.customers import CustomerDetail, CustomerQuery, CustomerRequest, CustomerRow
+from reinette.schemas.customers import (
+    CustomerDetail,
+    CustomerQuery,
+    CustomerRequest,
+    CustomerRow,
+    CustomerSearchRow,
+)
 from reinette.services import customers
 
 router = APIRouter(prefix="/operator/customers", tags=["customers"])
@@ -17,7 +23,7 @@ router = APIRouter(prefix="/operator/customers", tags=["customers"])
 @router.get("")
 async def search_customers(
     context: Context, operator: Operator, query: Annotated[CustomerQuery, Query()]
-) -> Page[CustomerRow]:
+) -> Page[CustomerSearchRow]:
     return await customers.search_customers(context, query)
 
 
