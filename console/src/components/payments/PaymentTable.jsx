@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router-dom';
 import { useAction } from '../../hooks/useAction';
 import { getReceiptUrl, retryPayment } from '../../services/paymentsApi';
-import { formatDateTime, formatPrice } from '../../utils/formatters';
+import { formatDate, formatPrice, formatTime } from '../../utils/formatters';
 import { Button, DataTable, DownloadButton, EmptyState } from '../common';
 import PaymentStateBadge from './PaymentStateBadge';
 
-function PurposeCell({ payment }) {
+function PaymentPurpose({ payment }) {
   const { t } = useTranslation('payments');
   if (payment.plan) return t(`memberships:plans.${payment.plan}`);
   if (!payment.ride_id) return t(`purposes.${payment.purpose}`);
@@ -25,7 +25,7 @@ function AmountCell({ payment }) {
     <>
       <p className="font-semibold">{formatPrice(amountCents)}</p>
       {payment.refunded_cents > 0 && (
-        <p className="text-xs whitespace-nowrap text-secondary">
+        <p className="text-xs text-secondary">
           {t('refundedAmount', { cents: payment.refunded_cents })}
         </p>
       )}
@@ -58,7 +58,12 @@ export default function PaymentTable({ query, filters, onRefund }) {
     {
       title: t('columns.date'),
       className: 'whitespace-nowrap',
-      render: (payment) => formatDateTime(payment.created_at),
+      render: (payment) => (
+        <>
+          <p>{formatDate(payment.created_at)}</p>
+          <p className="text-xs text-secondary">{formatTime(payment.created_at)}</p>
+        </>
+      ),
     },
     {
       title: t('columns.customer'),
@@ -68,14 +73,19 @@ export default function PaymentTable({ query, filters, onRefund }) {
         </Link>
       ),
     },
-    { title: t('columns.purpose'), render: (payment) => <PurposeCell payment={payment} /> },
     {
-      title: t('columns.source'),
+      title: t('columns.purpose'),
       className: 'whitespace-nowrap',
-      render: (payment) =>
-        payment.card_last4
-          ? t('cardEnding', { last4: payment.card_last4 })
-          : t(`sources.${payment.source}`),
+      render: (payment) => (
+        <>
+          <PaymentPurpose payment={payment} />
+          <p className="text-xs text-secondary">
+            {payment.card_last4
+              ? t('cardEnding', { last4: payment.card_last4 })
+              : t(`sources.${payment.source}`)}
+          </p>
+        </>
+      ),
     },
     {
       title: t('common:fields.status'),

@@ -9,23 +9,20 @@ export function PlanCard({ plan, isCovered, onChoose }) {
   const isOnline = useIsOnline();
   return (
     <Card>
-      <Row align="flex-start">
-        <Column isFlexible>
+      <Column gap="xs">
+        <Row canWrap justify="space-between">
           <Text variant="h4" role="heading">
             {t(`money.membership.plans.${plan.code}`)}
           </Text>
+          <Text variant="h3">{formatPrice(plan.price_cents)}</Text>
+        </Row>
+        <Row gap="xs" canWrap justify="space-between">
           <Text variant="small" color="textSecondary">
             {`${formatShortDate(plan.starts)} – ${formatShortDate(plan.ends)}`}
           </Text>
-        </Column>
-        <Column align="flex-end" gap="xs">
-          <Text variant="h3">{formatPrice(plan.price_cents)}</Text>
-          <Badge
-            tone="success"
-            label={t('money.membership.percentage', { value: plan.discount_pct })}
-          />
-        </Column>
-      </Row>
+          <Badge tone="success" label={t('money.membership.offer', { value: plan.discount_pct })} />
+        </Row>
+      </Column>
       {!isCovered && (
         <Button
           label={t(`money.membership.choose.${plan.code}`)}

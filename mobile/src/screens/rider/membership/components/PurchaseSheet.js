@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Notice, Sheet, useToast } from '../../../../components';
+import { Button, ErrorNotice, Sheet, Text, useToast } from '../../../../components';
 import { PayerPicker } from '../../../../components/payments/PayerPicker';
 import { useIsOnline } from '../../../../hooks/connectivity';
 import { usePurchasePlan } from '../../../../hooks/membership';
 import { usePayerSelection } from '../../../../hooks/usePayerSelection';
-import { formatLongDate, formatPrice } from '../../../../i18n/format';
+import { formatLongDate, formatPrice, formatShortDate } from '../../../../i18n/format';
 
 export function PurchaseSheet({ plan, childId, onClose }) {
   const { t } = useTranslation();
@@ -31,14 +31,13 @@ export function PurchaseSheet({ plan, childId, onClose }) {
       title={t(`money.membership.plans.${plan.code}`)}
       onClose={() => purchase.isPending || onClose()}
     >
-      <Notice
-        icon="event"
-        title={t('money.membership.period', {
-          starts: formatLongDate(plan.starts),
+      <Text variant="small" color="textSecondary">
+        {t('money.membership.terms', {
+          value: plan.discount_pct,
+          starts: formatShortDate(plan.starts),
           ends: formatLongDate(plan.ends),
         })}
-        message={t('money.membership.terms', { value: plan.discount_pct })}
-      />
+      </Text>
       <PayerPicker selection={selection} isDisabled={purchase.isPending} />
       <ErrorNotice error={purchase.error} onRetry={submitPurchase} />
       <Button

@@ -19,7 +19,7 @@ export function SavedCardFace({ card }) {
         color="onPrimary"
         aria-label={t('money.cards.endingIn', { last4: card.last4 })}
       >
-        {`•••• •••• ${card.last4}`}
+        {`•••• ${card.last4}`}
       </Text>
       <Text variant="small" color="onPrimary">
         {t('money.cards.expires', { expiry: card.exp })}
