@@ -143,7 +143,7 @@ test('a booking refused for low credit leads the parent to Top up', async ({ ope
 
   const parentPage = await openApp(parent);
   await openInbox(parentPage);
-  await getButton(parentPage, /Léa tried to book a ride and is 14\.00 € short/).click();
+  await getButton(parentPage, /Léa tried to book a ride and is 14\.00\s€ short/).click();
 
   await expect(getButton(parentPage, /^Top up · /)).toBeVisible();
 });

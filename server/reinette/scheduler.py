@@ -19,6 +19,8 @@ from reinette.discovery import collect_attributes
 class Job:
     run: Callable[[AppContext], Awaitable[None]]
     interval_s: int
+    # The number of runs that may overlap on one worker.
+    max_instances: int = 1
 
 
 def list_jobs() -> list[Job]:
@@ -30,7 +32,9 @@ def start_scheduler(context: AppContext) -> AsyncIOScheduler:
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )
     for job in list_jobs():
-        scheduler.add_job(job.run, "interval", [context], seconds=job.interval_s)
+        scheduler.add_job(
+            job.run, "interval", [context], seconds=job.interval_s, max_instances=job.max_instances
+        )
     scheduler.start()
     return scheduler
 

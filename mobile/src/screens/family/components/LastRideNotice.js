@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
+import { useRideTracking } from '../../../hooks/rideStatus';
 import { useNow } from '../../../hooks/useNow';
 import { formatDateTime, formatTime } from '../../../i18n/format';
 
@@ -19,9 +20,11 @@ export function LastRideNotice({ ride }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const { etaS } = useRideTracking(ride);
+  const arrivalTime = Number.isFinite(etaS) ? now.getTime() + etaS * 1000 : ride.planned_dropoff_at;
   const when =
     ride.state === 'picked_up'
-      ? t('family.arrivesAt', { time: formatTime(ride.planned_dropoff_at) })
+      ? t('family.arrivesAt', { time: formatTime(arrivalTime) })
       : formatDateTime(ride.ended_at ?? ride.planned_pickup_at, now);
   const driver = ride.ended_at ? null : ride.driver_first_name;
   return (

@@ -30,7 +30,7 @@ export function FamilyScreen({ navigation }) {
           tone="neutral"
           icon="smartphone"
           title={t('family.phone.connect')}
-          message={t('family.phone.benefit', { name: child.name })}
+          message={t('family.phone.benefit')}
           onPress={() => navigation.navigate('PairingCode', { childId: child.id })}
         />
       )}

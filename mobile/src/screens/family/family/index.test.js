@@ -23,6 +23,15 @@ test('a ride in progress shows its arrival time and driver', async () => {
   expect(await screen.findByText('Arrives at 10:07 · with Julien')).toBeOnTheScreen();
 });
 
+test('the arrival time follows the live estimate of the vehicle', async () => {
+  const children = [buildChild({ last_ride: buildChildRide() })];
+  const ridePosition = { position_age_s: 5, eta_s: 20 * 60 };
+
+  await renderApp({ state: { children, ridePosition }, route });
+
+  expect(await screen.findByText('Arrives at 10:20 · with Julien')).toBeOnTheScreen();
+});
+
 test('an arrival appears without a refresh', async () => {
   const { server } = await renderFamily(buildChild({ last_ride: buildChildRide() }));
   const ride = buildChildRide({ state: 'completed', ended_at: '2027-01-14T09:00:00Z' });

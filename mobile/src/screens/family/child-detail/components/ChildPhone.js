@@ -29,7 +29,6 @@ export function ChildPhone({ child }) {
           <ListRow
             icon="call"
             title={t('family.phone.call', { name })}
-            subtitle={phone}
             onPress={() => links.openUrl(`tel:${phone}`)}
           />
           <Divider />
@@ -38,7 +37,7 @@ export function ChildPhone({ child }) {
       <ListRow
         icon="smartphone"
         title={t(pairedAt ? 'family.phone.replace' : 'family.phone.connect')}
-        subtitle={pairedAt ? t('family.phone.replaceHint') : t('family.phone.benefit', { name })}
+        subtitle={t(pairedAt ? 'family.phone.replaceHint' : 'family.phone.benefit')}
         onPress={() => navigation.navigate('PairingCode', { childId: child.id })}
       />
       {pairedAt && (

@@ -10,7 +10,7 @@ const FIELDS_BY_ERROR_CODE = {
   invalid_phone: 'phone',
 };
 
-/** Returns the errors by field. The server validates the values; this only names a missing name. */
+/** Assigns a refusal to the field that caused it. The server does all the validation. */
 function getFieldErrors(error, t) {
   if (error?.details?.fields?.name) return { name: t('family.form.nameMissing') };
   const field = FIELDS_BY_ERROR_CODE[error?.code];

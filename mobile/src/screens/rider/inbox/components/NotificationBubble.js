@@ -57,7 +57,7 @@ export function NotificationBubble({ notification, onPress }) {
               {formatTime(notification.created_at)}
             </Text>
           </Row>
-          <Text variant="small">{notification.body}</Text>
+          <Text variant="small">{notification.body.replaceAll(' €', '\u00a0€')}</Text>
         </Card>
       </Row>
     </Touchable>
