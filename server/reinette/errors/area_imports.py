@@ -128,6 +128,14 @@ class OtherRegionError(FileRefusalError):
     )
 
 
+class NoUsableRowError(FileRefusalError):
+    code = "no_usable_row"
+    message = LocalizedText(
+        en="No row in the served area has a name, a latitude and a longitude.",
+        fr="Aucune ligne de la zone desservie n’a de nom, de latitude et de longitude.",
+    )
+
+
 class SwappedCoordinatesError(FileRefusalError):
     code = "coordinates_swapped"
     message = LocalizedText(

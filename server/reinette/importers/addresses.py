@@ -7,7 +7,7 @@ from typing import NamedTuple
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from reinette.errors.area_imports import OtherRegionError, TooFewAddressesError
+from reinette.errors.area_imports import TooFewAddressesError
 from reinette.geo.locations import format_address
 from reinette.geo.points import Point
 from reinette.importers.base import Importer
@@ -72,23 +72,26 @@ class AddressImporter(Importer):
             else:
                 self.summary.record_skip(SkipReason.OUTSIDE_AREA, row.cells["nom_commune"] or code)
         if not self._records_by_id:
-            raise OtherRegionError
+            raise self.explain_empty_result()
 
     def _add_row(self, row: Row, commune: Commune) -> None:
         point = row.parse_point()
         if point is None:
-            return self.summary.record_skip(SkipReason.MISSING_POSITION, f"#{row.line}")
-        if not row.cells["nom_voie"]:
-            return self.summary.record_skip(SkipReason.MISSING_NAME, f"#{row.line}")
-        record = build_record(row, commune, point)
+            self.summary.record_skip(SkipReason.MISSING_POSITION, f"#{row.line}")
+        elif not row.cells["nom_voie"]:
+            self.summary.record_skip(SkipReason.MISSING_NAME, f"#{row.line}")
+        else:
+            self._add_record(build_record(row, commune, point))
+
+    def _add_record(self, record: AddressRecord) -> None:
         name = format_address(record.number, record.suffix, record.street)
-        if not self.boundaries.is_near(point, MAX_OUTSIDE_DEGREES):
-            return self.summary.record_skip(SkipReason.OUTSIDE_AREA, name)
-        record_id = f"{commune.insee_code}/{name}"
-        if record_id in self._records_by_id:
-            return self.summary.record_skip(SkipReason.DUPLICATE, name)
-        self._records_by_id[record_id] = record
-        return None
+        record_id = f"{record.commune_id}/{name}"
+        if not self.boundaries.is_near(Point(record.lat, record.lng), MAX_OUTSIDE_DEGREES):
+            self.summary.record_skip(SkipReason.OUTSIDE_AREA, name)
+        elif record_id in self._records_by_id:
+            self.summary.record_skip(SkipReason.DUPLICATE, name)
+        else:
+            self._records_by_id[record_id] = record
 
     async def write_rows(self, session: AsyncSession) -> None:
         """Replace the addresses of the communes in the file, and keep those of the others."""

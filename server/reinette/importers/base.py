@@ -5,8 +5,9 @@ from pathlib import Path
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from reinette.errors.area_imports import FileRefusalError, NoUsableRowError, OtherRegionError
 from reinette.geo.boundaries import Boundaries
-from reinette.importers.report import ImportSummary
+from reinette.importers.report import ImportSummary, SkipReason
 
 
 class Importer(ABC):
@@ -20,6 +21,14 @@ class Importer(ABC):
 
     def set_progress(self, progress: float) -> None:
         self.progress = progress
+
+    def explain_empty_result(self) -> FileRefusalError:
+        """Return the refusal of a CSV file whose rows were all skipped."""
+        is_other_region = set(self.summary.skipped) <= {
+            SkipReason.OUTSIDE_AREA,
+            SkipReason.NOT_A_STOP,
+        }
+        return OtherRegionError() if is_other_region else NoUsableRowError()
 
     @abstractmethod
     def read_file(self, path: Path) -> None:

@@ -26,6 +26,7 @@ DECIMAL_PATTERN = re.compile(r"[-+]?[0-9]+([.,][0-9]+)?([eE][-+]?[0-9]+)?")
 # Fewer decimals are less precise than 10 m.
 COMPLETE_COORDINATE_PATTERN = re.compile(r".*[.,][0-9]{4,}")
 MAX_QUOTED_VALUE_LENGTH = 40
+BLANK_PATTERN = re.compile(r"[\s\x00-\x1f\x7f]+")
 
 
 class Column(NamedTuple):
@@ -58,6 +59,11 @@ class Row(NamedTuple):
         if not all(self.cells[name] for name in COORDINATE_LIMITS):
             return None
         return Point(*(self.parse_number(name, limit) for name, limit in COORDINATE_LIMITS.items()))
+
+
+def clean_cell(cell: str) -> str:
+    """Collapse white space and control characters, such as the NUL that PostgreSQL refuses."""
+    return BLANK_PATTERN.sub(" ", cell).strip()
 
 
 def normalize_title(title: str) -> str:
@@ -125,7 +131,7 @@ def read_data_rows(
         if "".join(cells[header.cell_count :]).strip():
             raise ExtraCellsError(line=line_number, delimiter=header.delimiter)
         present_cells = {
-            name: " ".join(cells[index].split())
+            name: clean_cell(cells[index])
             for name, index in header.indexes_by_name.items()
             if index < len(cells)
         }

@@ -7,7 +7,7 @@ from typing import NamedTuple
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from reinette.errors.area_imports import OtherRegionError, SwappedCoordinatesError
+from reinette.errors.area_imports import SwappedCoordinatesError
 from reinette.geo.points import Point
 from reinette.geo.spatial_index import SpatialIndex
 from reinette.geo.words import list_significant_words
@@ -76,7 +76,7 @@ class MeetingPointImporter(Importer):
         sorted_rows = sorted(rows, key=lambda row: row.cells["name"].isupper())
         stops = [stop for row in sorted_rows if (stop := self._parse_stop(row))]
         if not stops:
-            raise SwappedCoordinatesError if self._has_swapped_row else OtherRegionError
+            raise SwappedCoordinatesError if self._has_swapped_row else self.explain_empty_result()
         self._stops = self._merge_duplicates(stops)
 
     def _parse_stop(self, row: Row) -> Stop | None:

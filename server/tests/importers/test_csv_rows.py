@@ -28,6 +28,7 @@ def read_stops(tmp_path):
         pytest.param("\ufeffname,lat,lon\r\nÉglise,44.9001,6.6301\r\n", id="bom-crlf"),
         pytest.param("LONGITUDE, Nom ,Latitude\n6.6301, Église ,44.9001\n", id="other-header"),
         pytest.param("name,lat,lon\n\n,,\nÉglise,44.9001,6.6301\n,,\n", id="empty-rows"),
+        pytest.param("name,lat,lon\nÉglise\0,44.9001,6.6301\n", id="nul"),
         pytest.param("Stops 2027\n\nname,lat,lon\nÉglise,44.9001,6.6301\n", id="title"),
         pytest.param("name,lat,lon\nÉglise,44.9001,6.6301", id="no-final-line-break"),
     ],

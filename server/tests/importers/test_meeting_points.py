@@ -100,6 +100,7 @@ async def test_operator_edit_survives_import(context, operator, changes):
     ("content", "error_type"),
     [
         pytest.param(HEADER + "Gap,44.5594,6.0786,0\n", errors.OtherRegionError, id="other-region"),
+        pytest.param(HEADER + "A,,6.64,0\n", errors.NoUsableRowError, id="empty-column"),
         pytest.param(HEADER + "A,6.64,44.91,0\n", errors.SwappedCoordinatesError, id="swapped"),
         pytest.param(HEADER + STOP + "B,x,6.64,0\n", errors.InvalidNumberError, id="bad-last-row"),
         pytest.param(build_zip("sheet1.xml", ""), errors.MissingStopsError, id="not-gtfs"),
