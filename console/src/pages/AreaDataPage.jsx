@@ -23,7 +23,7 @@ export default function AreaDataPage() {
       <PageHeader title={t('title')} subtitle={t('subtitle')} />
       <QueryState query={areaData}>
         {({ sources, row_counts }) => (
-          <div className="grid gap-4 md:grid-cols-2">
+          <div className="grid gap-4 xl:grid-cols-2">
             {sources.map((source) => (
               <SourceCard
                 key={source.kind}

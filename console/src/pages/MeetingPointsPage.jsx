@@ -80,7 +80,7 @@ export default function MeetingPointsPage() {
           options={STATUSES.map((value) => ({ value, label: t(`common:${value}`) }))}
         />
       </FilterBar>
-      <div className="grid gap-4 md:h-[max(28rem,100dvh-12.5rem)] md:grid-cols-[22rem_1fr] md:grid-rows-1 xl:grid-cols-[26rem_1fr]">
+      <div className="grid gap-4 md:h-[max(28rem,100dvh-16rem)] lg:h-[max(28rem,100dvh-12.5rem)] md:grid-cols-[22rem_1fr] md:grid-rows-1 xl:grid-cols-[26rem_1fr]">
         <div className="rounded-xl bg-card shadow-card max-md:order-last md:overflow-y-auto [&>section]:shadow-none">
           <DataTable
             label={t('title')}

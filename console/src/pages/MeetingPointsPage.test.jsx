@@ -13,7 +13,14 @@ const CHURCH = {
   lng: 6.6,
   active: true,
 };
-const STATION = { ...CHURCH, id: 'station', name: 'Gare', commune: 'Briançon', active: false };
+const STATION = {
+  ...CHURCH,
+  lat: 44.89,
+  id: 'station',
+  name: 'Gare',
+  commune: 'Briançon',
+  active: false,
+};
 const CREATE_ROUTE = 'POST /operator/meeting-points';
 
 function renderMeetingPoints({ api, url } = {}) {
@@ -42,6 +49,13 @@ test.each([
   expect(buttons.map((button) => button.getAttribute('aria-label'))).toEqual([
     `Edit ${expectedName}`,
   ]);
+});
+
+test('overlapping pins become one cluster with a count', async () => {
+  const neighbour = { ...CHURCH, id: 'school', name: 'École', lat: 45.0201 };
+  renderMeetingPoints({ api: { 'GET /operator/meeting-points': [CHURCH, neighbour] } });
+
+  expect((await screen.findByTitle('Église, École')).textContent).toBe('2');
 });
 
 test('a click on the map adds a point at that position', async () => {

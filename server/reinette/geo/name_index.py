@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from itertools import islice
 from typing import NamedTuple
 
 from reinette.geo.vocabulary import TYPO_COST, Term, Vocabulary
@@ -14,6 +15,8 @@ OMITTED_STOP_WORD_COST = 0.04
 # The cost of a match on the commune or the hamlet alone.
 CONTEXT_ONLY_COST = 0.6
 MAX_TYPO_COUNT = 2
+# Bounds the time that a long, meaningless query takes.
+MAX_RESPACING_COUNT = 4
 
 
 class IndexedName(NamedTuple):
@@ -68,7 +71,7 @@ class NameIndex:
     def match_words(self, words: list[str]) -> Iterator[tuple[int, float]]:
         """Yield the index and the cost of each name that matches. An index can repeat."""
         yield from self._match_spaced_words(words)
-        for respaced_words in self._vocabulary.list_respacings(words):
+        for respaced_words in islice(self._vocabulary.list_respacings(words), MAX_RESPACING_COUNT):
             for index, cost in self._match_spaced_words(respaced_words):
                 yield index, cost + TYPO_COST
 
