@@ -113,6 +113,8 @@ def suggest_vehicle(
     reserved = evaluate_reserved_vehicle(routing, schedules, trip)
     if reserved.keeps_reservation and (reserved.delay or NO_DELAY) <= DELAY_TOLERANCE:
         return reserved
+    if punctual := scheduling.choose_vehicle(routing, schedules, trip.plan):
+        return evaluate_vehicle(routing, punctual, trip)
     options = [evaluate_vehicle(routing, schedule, trip) for schedule in schedules]
     return min((item for item in options if item.delay is not None), key=rank_option, default=None)
 

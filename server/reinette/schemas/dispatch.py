@@ -93,8 +93,8 @@ class BoardVehicle(ResponseModel):
 
 class WarningKind(StrEnum):
     NO_VEHICLE = "no_vehicle"
-    UNASSIGNED_NEAR_PICKUP = "unassigned_near_pickup"
     SILENT_VEHICLE = "silent_vehicle"
+    UNASSIGNED_NEAR_PICKUP = "unassigned_near_pickup"
     RUNNING_LATE = "running_late"
     NOT_ACCEPTED = "not_accepted"
     DRIVER_CONFLICT = "driver_conflict"

@@ -1,5 +1,6 @@
 """Everything that the Dispatch page shows, in a fixed number of statements."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -154,7 +155,9 @@ async def load_board_vehicles(
     # A trip that overruns stays on the timeline that contains the current time.
     if timeline.starts_at > now:
         trip_statement = trip_statement.where(Trip.ends_at > timeline.starts_at)
-    trips = (await summarize_trips(session, await session.exec(trip_statement))).values()
+    trips_by_vehicle_id = defaultdict(list)
+    for trip in (await summarize_trips(session, await session.exec(trip_statement))).values():
+        trips_by_vehicle_id[trip.vehicle_id].append(trip)
     is_recent = col(LatestVehiclePosition.recorded_at) > now - RETURN_TO_BASE_AFTER
     statement = (
         select(Vehicle, Profile, LatestVehiclePosition)
@@ -162,7 +165,7 @@ async def load_board_vehicles(
         .outerjoin(
             LatestVehiclePosition, (col(LatestVehiclePosition.vehicle_id) == Vehicle.id) & is_recent
         )
-        .where(col(Vehicle.is_active) | col(Vehicle.id).in_({trip.vehicle_id for trip in trips}))
+        .where(col(Vehicle.is_active) | col(Vehicle.id).in_(trips_by_vehicle_id))
         .order_by(*VEHICLE_ORDER)
     )
     return {
@@ -171,7 +174,7 @@ async def load_board_vehicles(
             name=vehicle.name,
             driver_first_name=driver.first_name if driver else None,
             position=BoardPosition.model_validate(position) if position else None,
-            trips=[trip for trip in trips if trip.vehicle_id == vehicle.id],
+            trips=trips_by_vehicle_id[vehicle.id],
             off_duty_periods=list_off_duty_periods(schedules, vehicle.id, timeline),
         )
         for vehicle, driver, position in await session.exec(statement)

@@ -63,6 +63,12 @@ TRIPS_STATEMENT = text("""
 """)
 
 
+def parse_plan(columns: Sequence[Any]) -> TripPlan:
+    starts_at, ends_at, start_lat, start_lng, end_lat, end_lng, passengers, ski_count = columns
+    start, end = Point(start_lat, start_lng), Point(end_lat, end_lng)
+    return TripPlan(starts_at, ends_at, start, end, passengers, ski_count)
+
+
 async def load_open_trips(
     session: AsyncSession, window: Period, ignored_trip_ids: Collection[UUID]
 ) -> dict[UUID, list[OpenTrip]]:
@@ -71,22 +77,16 @@ async def load_open_trips(
         TRIPS_STATEMENT, {**window._asdict(), "ignored_trip_ids": list(ignored_trip_ids)}
     )
     trips_by_vehicle_id = defaultdict(list)
-    for vehicle_id, trip_id, *columns in rows:
-        starts_at, ends_at, start_lat, start_lng, end_lat, end_lng, passengers, ski_count = columns[
-            :8
-        ]
-        start, end = Point(start_lat, start_lng), Point(end_lat, end_lng)
-        plan = TripPlan(starts_at, ends_at, start, end, passengers, ski_count)
-        trips_by_vehicle_id[vehicle_id].append(OpenTrip(trip_id, plan, *columns[8:]))
+    for vehicle_id, trip_id, *plan_columns, is_assigned, is_loaded, is_declined in rows:
+        trip = OpenTrip(trip_id, parse_plan(plan_columns), is_assigned, is_loaded, is_declined)
+        trips_by_vehicle_id[vehicle_id].append(trip)
     return trips_by_vehicle_id
 
 
 def create_schedule(
-    routing: Routing, vehicle: Sequence[Any], trips: list[OpenTrip], window: Period, now: datetime
+    routing: Routing, row: Sequence[Any], trips: list[OpenTrip], window: Period, now: datetime
 ) -> VehicleSchedule:
-    (vehicle_id, seats, ski_capacity, base_lat, base_lng, service_hours, *locations, time_off) = (
-        vehicle
-    )
+    vehicle_id, seats, ski_capacity, base_lat, base_lng, service_hours, *locations, time_off = row
     base = Point(base_lat, base_lng)
     known_locations = [
         KnownLocation(recorded_at, Point(lat, lng))

@@ -1,12 +1,20 @@
 import { Van } from 'lucide-react';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArea } from '../../hooks/useArea';
 import { useLocatedVehicles, useTrip } from '../../hooks/useDispatch';
 import { formatTime } from '../../utils/formatters';
 import { BaseMap, MapMarker, MapRoute } from '../map';
 
+const CELL_SIZE_DEG = 0.04;
 const MOVING_STATES = ['en_route', 'picked_up'];
+
+/** The camera fits the grid cell of each vehicle, so that it does not move with each position. */
+function listCellCorners({ position }) {
+  return [Math.floor, Math.ceil].map((round) => ({
+    lat: round(position.lat / CELL_SIZE_DEG) * CELL_SIZE_DEG,
+    lng: round(position.lng / CELL_SIZE_DEG) * CELL_SIZE_DEG,
+  }));
+}
 
 function VehicleMarker({ vehicle, isSilent }) {
   const { t } = useTranslation('dispatch');
@@ -42,8 +50,7 @@ export default function DispatchMap({ vehicles, warnings, tripId }) {
   const routeLine = useTrip(tripId).data?.route_line;
   const communes = useArea().data?.communes;
   const locatedVehicles = useLocatedVehicles(vehicles);
-  // Leaves the vehicles out, so that the camera does not move with each position.
-  const focus = useMemo(() => [...(communes ?? []), ...(routeLine ?? [])], [communes, routeLine]);
+  const focus = [...(routeLine ?? communes ?? []), ...locatedVehicles.flatMap(listCellCorners)];
   const silentNames = warnings
     .filter(({ kind }) => kind === 'silent_vehicle')
     .map((warning) => warning.vehicle_name);

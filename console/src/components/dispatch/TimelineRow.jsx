@@ -1,3 +1,4 @@
+import { max } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../utils/formatters';
 import { calculateBarStyle } from './timelineLayout';
@@ -9,9 +10,11 @@ export const BAR_CLASSES = {
   offDuty: 'border-track bg-track text-neutral',
 };
 
-function TripBar({ trip, timeline, onOpen }) {
+function TripBar({ trip, timeline, now, onOpen }) {
   const { t } = useTranslation('dispatch');
   const kind = trip.is_assigned ? 'assigned' : 'reserved';
+  // A trip that has not ended on time reaches up to the current time.
+  const period = { starts_at: trip.starts_at, ends_at: max([trip.ends_at, now]) };
   const label = `${formatTime(trip.starts_at)}–${formatTime(trip.ends_at)} · ${formatRoute(trip)} · ${t(`timeline.${kind}`)}`;
   return (
     <button
@@ -19,7 +22,7 @@ function TripBar({ trip, timeline, onOpen }) {
       title={label}
       aria-label={label}
       onClick={onOpen}
-      style={calculateBarStyle(timeline, trip)}
+      style={calculateBarStyle(timeline, period)}
       className={`@container absolute inset-y-1.5 z-10 min-w-6 rounded-md border text-left text-[11px] font-semibold hover:shadow-card ${BAR_CLASSES[kind]}`}
     >
       <span className="block truncate px-1.5">
@@ -36,7 +39,7 @@ function TripBar({ trip, timeline, onOpen }) {
   );
 }
 
-export default function TimelineRow({ vehicle, timeline, onOpenTrip }) {
+export default function TimelineRow({ vehicle, timeline, now, onOpenTrip }) {
   const { t } = useTranslation('dispatch');
   const name = [vehicle.name, vehicle.driver_first_name ?? t('timeline.noDriver')].join(' · ');
   return (
@@ -58,6 +61,7 @@ export default function TimelineRow({ vehicle, timeline, onOpenTrip }) {
           <TripBar
             key={trip.id}
             trip={trip}
+            now={now}
             timeline={timeline}
             onOpen={() => onOpenTrip(trip.id)}
           />

@@ -81,6 +81,7 @@ export default function VehicleTimeline({ board, onOpenTrip, onMove }) {
                 <TimelineRow
                   key={vehicle.id}
                   vehicle={vehicle}
+                  now={now}
                   timeline={timeline}
                   onOpenTrip={onOpenTrip}
                 />
