@@ -33,11 +33,19 @@ class Map extends Evented {
     return { setData() {} };
   }
 
-  getLayer() {}
+  removeLayer() {
+    if (this.isRemoved) throw new Error('removeLayer was called after remove');
+    return this;
+  }
+
+  remove() {
+    this.isRemoved = true;
+  }
+
+  removeSource() {}
   addLayer() {}
   addControl() {}
   fitBounds() {}
-  remove() {}
 }
 
 class Marker extends Evented {

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useId, useLayoutEffect } from 'react';
 import { getThemeColor } from '../../utils/theme';
 import { useMap } from './MapContext';
 import { ROUND_LINE_LAYOUT } from './baseStyle';
@@ -8,7 +8,8 @@ export default function MapLine({ coordinates }) {
   const map = useMap();
   const id = useId();
 
-  useEffect(() => {
+  // A layout effect is cleaned up before the effect of `MapCanvas` that removes the map.
+  useLayoutEffect(() => {
     map.addLayer({
       id,
       type: 'line',
@@ -17,8 +18,7 @@ export default function MapLine({ coordinates }) {
       paint: { 'line-color': getThemeColor('primary'), 'line-width': 4 },
     });
     return () => {
-      // The map has no layers left if it was removed first.
-      if (map.getLayer(id)) map.removeLayer(id).removeSource(id);
+      map.removeLayer(id).removeSource(id);
     };
   }, [map, id, coordinates]);
 
