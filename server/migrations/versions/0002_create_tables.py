@@ -871,6 +871,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_notification_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
     )
+    op.create_index(op.f("ix_notification_ride_id"), "notification", ["ride_id"], unique=False)
     op.create_index(
         "ix_notification_unread",
         "notification",
@@ -1365,6 +1366,12 @@ def upgrade() -> None:
         op.f("ix_support_thread_last_message_at_user_id"),
         "support_thread",
         ["last_message_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_thread_last_message_id"),
+        "support_thread",
+        ["last_message_id"],
         unique=False,
     )
     op.create_index(

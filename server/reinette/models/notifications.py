@@ -58,7 +58,7 @@ class Notification(Table, table=True):
     kind: NotificationKind = Field(sa_type=create_enum_type(NotificationKind))
     title: str
     body: str
-    ride_id: UUID | None = Field(default=None, foreign_key="ride.id")
+    ride_id: UUID | None = Field(default=None, foreign_key="ride.id", index=True)
     # Set on a parent's notification about a child.
     child_id: UUID | None = Field(default=None, foreign_key="profile.id")
     created_at: datetime

@@ -42,7 +42,7 @@ class SupportThread(Table, table=True):
     )
 
     user_id: UUID = Field(foreign_key="profile.id", primary_key=True)
-    last_message_id: UUID = Field(foreign_key="support_message.id", ondelete="CASCADE")
+    last_message_id: UUID = Field(foreign_key="support_message.id", ondelete="CASCADE", index=True)
     last_message_at: datetime
     # The time of the first message that no operator has answered or resolved.
     unanswered_since: datetime | None = None

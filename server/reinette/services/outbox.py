@@ -5,6 +5,7 @@ import logging
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import Enum, auto
+from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
@@ -49,8 +50,10 @@ async def deliver_due_notifications(context: AppContext) -> None:
             *(attempt_delivery(context, delivery) for delivery in deliveries)
         )
         async with context.database.begin() as session:
+            notification_ids = await lock_remaining_notifications(session, deliveries)
             for delivery, outcome in zip(deliveries, outcomes, strict=True):
-                await record_outcome(session, delivery, outcome, context.clock.now())
+                if delivery.notification.id in notification_ids:
+                    await record_outcome(session, delivery, outcome, context.clock.now())
 
 
 async def claim_due_deliveries(context: AppContext) -> list[Delivery]:
@@ -106,6 +109,18 @@ async def send_delivery(context: AppContext, delivery: Delivery) -> bool:
         return False
     await send_mail(context, Mail(delivery.email, notification.title, notification.body))
     return True
+
+
+async def lock_remaining_notifications(
+    session: AsyncSession, deliveries: list[Delivery]
+) -> set[UUID]:
+    """Return the ids that still exist: an account can be deleted during the gateway calls."""
+    statement = (
+        select(Notification.id)
+        .where(col(Notification.id).in_(delivery.notification.id for delivery in deliveries))
+        .with_for_update(read=True, key_share=True)
+    )
+    return set(await session.exec(statement))
 
 
 async def record_outcome(

@@ -4,8 +4,8 @@ import json
 from string import Template
 
 import pytest
-from tests.factories.driver import book_assigned_ride
 
+from tests.factories.driver import book_assigned_ride
 from tests.factories.family import create_child, create_parent
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import NEW_CARD_PAYER, add_credit

@@ -2,8 +2,8 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from tests.factories.driver import book_assigned_ride, cancel_as_rider
 
+from tests.factories.driver import book_assigned_ride, cancel_as_rider
 from tests.factories.family import create_child, create_parent
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import add_credit

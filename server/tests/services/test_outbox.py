@@ -10,8 +10,10 @@ from reinette.context import create_context
 from reinette.gateways.mail import Mail
 from reinette.gateways.push import PushDeliveryError
 from reinette.gateways.smtp import SmtpMailGateway
+from reinette.models.accounts import Profile
 from reinette.models.notifications import NotificationKind
 from reinette.services import push
+from reinette.services.anonymization import anonymize_profile
 from reinette.services.outbox import LEASE_DURATION, deliver_due_notifications
 from tests.factories.family import (
     create_notification,
@@ -231,3 +233,21 @@ async def test_markup_and_line_breaks_in_name_stay_text_in_mail(context, gateway
 
     assert (message.get_content_type(), message["Bcc"]) == ("text/plain", None)
     assert message.get_content().startswith("<b>x</b> =1+1")
+
+
+async def test_account_deletion_during_gateway_call_does_not_block_other_arrivals(
+    context, gateways, clock, monkeypatch, parent, arrival
+):
+    other_parent = await create_parent(context)
+    await create_notification(context, other_parent)
+
+    async def delete_account_and_fail(*arguments, **options):
+        async with context.database.begin() as session:
+            await anonymize_profile(session, await session.get_one(Profile, parent.id), clock.now())
+        raise PushDeliveryError
+
+    monkeypatch.setattr(gateways.push, "notify", delete_account_and_fail)
+
+    await deliver_due_notifications(context)
+
+    assert [mail.to for mail in gateways.mail.sent] == [other_parent.profile.email]

@@ -3,12 +3,6 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import event
-from tests.factories.driver import (
-    book_assigned_ride,
-    cancel_as_rider,
-    perform_actions,
-    post_action,
-)
 
 from reinette.language import Language
 from reinette.models.notifications import NotificationKind
@@ -17,6 +11,12 @@ from reinette.scheduler import run_all_jobs
 from reinette.services.notification_texts import TEXTS
 from reinette.services.ride_events import record_ride_event
 from tests.factories.accounts import create_user
+from tests.factories.driver import (
+    book_assigned_ride,
+    cancel_as_rider,
+    perform_actions,
+    post_action,
+)
 from tests.factories.family import create_child, create_parent, list_inbox, register_push_token
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import DECLINED_CARD_PAYER, add_credit
