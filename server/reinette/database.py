@@ -55,8 +55,11 @@ class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         self.url = settings.database_url
         self.cache = ProcessCache()
-        self.engine = create_async_engine(
+        # Autocommit is the pool's default, because most sessions only read and each switch of
+        # isolation level costs time. Both engines share the pool.
+        self._autocommit_engine = create_async_engine(
             build_sqlalchemy_url(self.url),
+            isolation_level="AUTOCOMMIT",
             pool_size=settings.database_pool_size,
             max_overflow=settings.database_pool_size,
             pool_timeout=POOL_TIMEOUT_S,
@@ -64,7 +67,7 @@ class Database:
             # Keeps personal data out of logged exceptions.
             hide_parameters=True,
         )
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.engine = self._autocommit_engine.execution_options(isolation_level="READ COMMITTED")
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
@@ -86,4 +89,4 @@ class Database:
             yield session
 
     async def close(self) -> None:
-        await self.engine.dispose()
+        await self._autocommit_engine.dispose()

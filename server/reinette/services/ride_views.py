@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import text
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -40,9 +39,9 @@ SUMMARY_FIELDS = [
     *("dropoff_label", "dropoff_commune", "dropoff_lat", "dropoff_lng"),
     *("shared_group_id", "fallback_accepted_at"),
 ]
-SUMMARY_STATEMENT: Select[*tuple[Any, ...]] = Select(
-    *(getattr(Ride, name) for name in SUMMARY_FIELDS)
-)
+# Table columns, unlike model attributes, keep the ORM's row processing off this hot path.
+COLUMNS: Any = Ride.metadata.tables["ride"].columns
+SUMMARY_STATEMENT: Select[*tuple[Any, ...]] = Select(*(COLUMNS[name] for name in SUMMARY_FIELDS))
 
 # Everything in `RideDetail` that other tables hold, in one round trip.
 RELATED_STATEMENT = text("""
@@ -137,20 +136,20 @@ async def list_rides(context: AppContext, user: Profile, query: RideListQuery) -
     async with context.database.read() as session:
         if query.idempotency_key:
             statement = SUMMARY_STATEMENT.where(
-                Ride.booked_by == user.id, Ride.idempotency_key == query.idempotency_key
+                COLUMNS.booked_by == user.id, COLUMNS.idempotency_key == query.idempotency_key
             )
         else:
             rider = await get_rider(session, user, query.rider_id)
-            statement = SUMMARY_STATEMENT.where(Ride.rider_id == rider.id)
+            statement = SUMMARY_STATEMENT.where(COLUMNS.rider_id == rider.id)
         if query.period is RidePeriod.UPCOMING:
-            statement = statement.where(col(Ride.ended_at).is_(None))
+            statement = statement.where(COLUMNS.ended_at.is_(None))
         elif query.period is RidePeriod.PAST:
-            statement = statement.where(col(Ride.ended_at).is_not(None))
+            statement = statement.where(COLUMNS.ended_at.is_not(None))
         rows, next_cursor = await fetch_page(
             session,
             statement,
             query,
-            sort_columns=(col(Ride.scheduled_at), col(Ride.id)),
+            sort_columns=(COLUMNS.scheduled_at, COLUMNS.id),
             get_sort_key=lambda row: (row.scheduled_at, row.id),
             is_descending=query.period is not RidePeriod.UPCOMING,
         )

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from jose import JWTError, jwt
@@ -19,6 +20,7 @@ TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "reinette"
 TOKEN_LIFETIME = timedelta(days=365)
 OPERATOR_TOKEN_LIFETIME = timedelta(days=14)
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 # Built once, because it runs on every request.
 SESSION_PROFILE_STATEMENT = (
@@ -49,18 +51,27 @@ def create_session(context: AppContext, session: AsyncSession, profile: Profile)
     return SessionResponse(token=token, is_profile_complete=profile.is_profile_complete)
 
 
-async def authenticate_token(context: AppContext, token: str) -> Identity:
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(token: str, secret_key: str) -> tuple[UUID, datetime]:
+    """Return the session id and the expiry of `token`. A refusal is not cached."""
     try:
         claims = jwt.decode(
             token,
-            context.settings.secret_key.get_secret_value(),
+            secret_key,
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
             options={"require_exp": True, "require_sub": True, "require_aud": True},
         )
     except JWTError:
         raise UnauthenticatedError from None
-    session_id = UUID(claims["sid"])
+    return UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC)
+
+
+async def authenticate_token(context: AppContext, token: str) -> Identity:
+    session_id, expires_at = verify_token(token, context.settings.secret_key.get_secret_value())
+    # A cached token may have expired since it was verified.
+    if expires_at <= datetime.now(UTC):
+        raise UnauthenticatedError
     async with context.database.read() as session:
         result = await session.exec(SESSION_PROFILE_STATEMENT, params={"session_id": session_id})
         profile = result.one_or_none()
