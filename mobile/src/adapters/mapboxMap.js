@@ -1,11 +1,12 @@
 import Mapbox from '@rnmapbox/maps';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MapUnavailable } from '../components/map/MapUnavailable';
 import { CAMERA_DURATION_MS, createBlankStyle, MAX_ZOOM } from '../components/map/mapStyle';
 import { toPoint, toPosition } from '../utils/geometry';
 
 export const STYLE_TIMEOUT_MS = 5000;
+export const VIEWPORT_DELAY_MS = 120;
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 const LAYER_COMPONENTS = { fill: Mapbox.FillLayer, line: Mapbox.LineLayer };
@@ -79,6 +80,17 @@ function useStyleProps(isDark, backgroundColor) {
   };
 }
 
+/** Debounces camera events. `onMapIdle` alone waits for tiles, which would delay the pins. */
+function useViewportReporter(onViewportChange) {
+  const timerRef = useRef(null);
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+  return function reportViewport({ properties: { zoom, bounds } }) {
+    const viewport = { zoom, bounds: [...bounds.sw, ...bounds.ne] };
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => onViewportChange(viewport), VIEWPORT_DELAY_MS);
+  };
+}
+
 function MapboxView({
   sources,
   camera,
@@ -90,6 +102,7 @@ function MapboxView({
   children,
 }) {
   const styleProps = useStyleProps(isDark, backgroundColor);
+  const reportViewport = useViewportReporter(onViewportChange);
   const cameraStop = useMemo(() => toCameraStop(camera), [camera]);
   const [initialStop] = useState(cameraStop);
   const [cameraControl, setCameraControl] = useState(null);
@@ -115,9 +128,8 @@ function MapboxView({
       logoPosition={{ bottom, left: ORNAMENT_MARGIN }}
       attributionPosition={{ bottom, left: ORNAMENT_MARGIN + LOGO_WIDTH }}
       onPress={(feature) => onPress?.(toPoint(feature.geometry.coordinates))}
-      onMapIdle={({ properties: { zoom, bounds } }) =>
-        onViewportChange({ zoom, bounds: [...bounds.sw, ...bounds.ne] })
-      }
+      onMapIdle={reportViewport}
+      onCameraChanged={reportViewport}
     >
       <Mapbox.Camera ref={setCameraControl} defaultSettings={initialStop} maxZoomLevel={MAX_ZOOM} />
       {sources.map((source) => (

@@ -7,7 +7,7 @@ import { advanceTime } from '../../test/renderApp';
 import { createCamera } from '../components/map/camera';
 import { createAreaSources } from '../components/map/mapStyle';
 import { lightColors } from '../styles/theme/colors';
-import { STYLE_TIMEOUT_MS, createMapboxMap } from './mapboxMap';
+import { STYLE_TIMEOUT_MS, VIEWPORT_DELAY_MS, createMapboxMap } from './mapboxMap';
 
 const { RNMBXModule } = NativeModules;
 // The vendor's mock omits this event, which both native modules declare.
@@ -118,11 +118,14 @@ test('a press is reported as a point', async () => {
   expect(onPress).toHaveBeenCalledWith({ lat: 44.89, lng: 6.63 });
 });
 
-test('an idle map reports its zoom and bounds', async () => {
+test('a camera movement is reported once, without waiting for tiles', async () => {
   const onViewportChange = jest.fn();
+  const bounds = { sw: [6, 44], ne: [7, 45] };
   await renderMap({ onViewportChange });
 
-  getMapProps().onMapIdle({ properties: { zoom: 12, bounds: { sw: [6, 44], ne: [7, 45] } } });
+  getMapProps().onCameraChanged({ properties: { zoom: 11, bounds } });
+  getMapProps().onCameraChanged({ properties: { zoom: 12, bounds } });
+  await advanceTime(VIEWPORT_DELAY_MS);
 
-  expect(onViewportChange).toHaveBeenCalledWith({ zoom: 12, bounds: [6, 44, 7, 45] });
+  expect(onViewportChange.mock.calls).toEqual([[{ zoom: 12, bounds: [6, 44, 7, 45] }]]);
 });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { findButton, getLastBody, pressButton } from '../../../../test/bookingSteps';
 import { createFakeLocation } from '../../../../test/fakes/fakeLocation';
-import { CHANTEMERLE } from '../../../../test/fixtures/area';
+import { BRIANCON_STATION, CHANTEMERLE } from '../../../../test/fixtures/area';
 import { buildMembership, buildMembershipStatus } from '../../../../test/fixtures/money';
 import { buildPastRide, buildRide } from '../../../../test/fixtures/rides';
 import { buildProfile } from '../../../../test/groups/accounts';
-import { renderApp, restartApp } from '../../../../test/renderApp';
+import { buildChild } from '../../../../test/groups/family';
+import { NOW, renderApp, restartApp } from '../../../../test/renderApp';
 
 const NEAR_CHANTEMERLE = { lat: 44.935, lng: 6.5873 };
 
@@ -53,6 +54,17 @@ test('From defaults to the meeting point nearest to the user', async () => {
   expect(await findButton('From: Chantemerle')).toBeOnTheScreen();
 });
 
+test('a default From follows the user to another meeting point', async () => {
+  const { adapters, server, user } = await renderNearChantemerle();
+  await findButton('From: Chantemerle');
+  adapters.location.getCurrentPoint = async () => ({ lat: 44.8895, lng: 6.633 });
+  server.state.nearbyMeetingPoints = [{ ...BRIANCON_STATION, distance_m: 33 }];
+
+  await pressButton(user, 'Show my position');
+
+  expect(await findButton('From: Briançon station')).toBeOnTheScreen();
+});
+
 test('From stays empty for a user outside the area', async () => {
   const pointDescription = { is_inside: false, has_road_access: false, label: null, commune: null };
   await renderNearChantemerle({ pointDescription, nearbyMeetingPoints: [] });
@@ -97,7 +109,7 @@ test('a ride in progress is drawn on the map', async () => {
 });
 
 test('a ride in progress shows its vehicle', async () => {
-  const ridePosition = { position: { ...NEAR_CHANTEMERLE, heading: 90 }, position_age_s: 5 };
+  const ridePosition = { position: { ...NEAR_CHANTEMERLE, heading: 90, recorded_at: NOW.toISOString() }, position_age_s: 5 };
   await renderApp({ state: { rides: [buildRide({ state: 'en_route' })], ridePosition } });
 
   expect(await screen.findByLabelText('Vehicle position')).toBeOnTheScreen();
@@ -109,6 +121,18 @@ test('meeting points stay on the map after a restart without a connection', asyn
   await restartApp({ isOnline: false });
 
   expect(await findButton('Meeting point: Chantemerle')).toBeOnTheScreen();
+});
+
+test('a draft abandoned for a child does not reach Home', async () => {
+  const { user } = await renderApp({ state: { children: [buildChild()] }, route: ['Family'] });
+  await pressButton(user, /^Book a ride/);
+  await screen.findByText(/^Booking for/);
+
+  await pressButton(user, 'Back');
+  await user.press(screen.getByRole('tab', { name: 'Book' }));
+  await pressButton(user, 'Where from?');
+
+  expect(screen.queryByText(/^Booking for/)).not.toBeOnTheScreen();
 });
 
 test('a past route is booked again in three presses', async () => {

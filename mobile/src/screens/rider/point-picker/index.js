@@ -23,7 +23,7 @@ export function PointPickerScreen({ route }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.map, picker.isSearching && styles.hidden]}>
+      <View style={[styles.map, picker.isSearching && styles.hidden]} accessibilityElementsHidden={picker.isSearching} importantForAccessibility={picker.isSearching ? 'no-hide-descendants' : 'auto'}>
         <AreaMap
           hasMeetingPoints
           {...picker.mapContent}

@@ -1,24 +1,11 @@
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { useArea, useSurroundings } from '../../../../hooks/area';
+import { useArea } from '../../../../hooks/area';
 import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
 import { useRideList } from '../../../../hooks/rides';
 import { useCurrentPoint } from '../../../../hooks/useCurrentPoint';
-import { listCandidates } from '../../../../utils/rideLocations';
+import { useDefaultPickup } from './useDefaultPickup';
 import { useRideInProgress } from './useRideInProgress';
-
-/** Fills an empty draft's pickup from the user's position, when that is served. */
-function useDefaultPickup(userPoint, isDraftEmpty) {
-  const isFocused = useIsFocused();
-  const { updateDraft } = useDraftActions();
-  const { data: surroundings } = useSurroundings(userPoint);
-
-  useEffect(() => {
-    if (!isFocused || !isDraftEmpty || !surroundings) return;
-    const [pickup] = listCandidates(userPoint, surroundings);
-    if (pickup) updateDraft({ pickup });
-  }, [isDraftEmpty, isFocused, surroundings, updateDraft, userPoint]);
-}
 
 /** Home books for the user, so a draft abandoned for a child or an invitation is discarded. */
 function useOwnDraft() {
@@ -48,7 +35,7 @@ export function useHomeFlow() {
   const [userFocus, setUserFocus] = useState(null);
   const { pickup, dropoff } = draft;
 
-  useDefaultPickup(userPoint, !pickup && !dropoff);
+  useDefaultPickup(userPoint);
   useFocusEffect(useCallback(() => () => setUserFocus(null), []));
 
   const ends = rideContent ?? { pickup, dropoff };
