@@ -116,7 +116,10 @@ test('Retry after a lost response books one ride', async ({ server, openApp }) =
   expect(await listRides(rider)).toHaveLength(1);
 });
 
-test('an invitation opened while signed out is joined after sign-up', async ({ server, openApp }) => {
+test('an invitation opened while signed out is joined after sign-up', async ({
+  server,
+  openApp,
+}) => {
   const host = await createRider(server);
   const ride = await bookRide(host, { shared: true });
   const { url } = await host.post(`/rides/${ride.id}/invitation`);
@@ -133,7 +136,10 @@ test('an invitation opened while signed out is joined after sign-up', async ({ s
   expect(await listRides(host)).toMatchObject([{ sharing_status: 'grouped' }]);
 });
 
-test('check 12: offline, My rides shows cached rides and Book is disabled', async ({ server, openApp }) => {
+test('check 12: offline, My rides shows cached rides and Book is disabled', async ({
+  server,
+  openApp,
+}) => {
   const rider = await createRider(server);
   await bookRide(rider);
   const page = await openApp(rider);

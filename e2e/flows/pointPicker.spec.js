@@ -30,10 +30,15 @@ test('check 2: a meeting point 100 m away is listed first', async ({ server, ope
 
   await tapMapNearSelection(page, { northM: 100 });
 
-  await expect(page.getByRole('radio').first()).toContainText(/Briançon station.*(9[7-9]|10[0-3])\sm/);
+  await expect(page.getByRole('radio').first()).toContainText(
+    /Briançon station.*(9[7-9]|10[0-3])\sm/,
+  );
 });
 
-test('check 3: the address field is offered without a meeting point', async ({ server, openApp }) => {
+test('check 3: the address field is offered without a meeting point', async ({
+  server,
+  openApp,
+}) => {
   const page = await openDropoffPicker({ server, openApp });
   await selectMeetingPoint(page, 'Chantemerle');
 

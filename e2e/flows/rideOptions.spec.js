@@ -50,7 +50,10 @@ test('check 4: night is unavailable on a Tuesday in school term', async ({ serve
   await expect(getService(page, 'Night')).toBeDisabled();
 });
 
-test('check 5: night is available on the same Tuesday in a holiday', async ({ server, openApp }) => {
+test('check 5: night is available on the same Tuesday in a holiday', async ({
+  server,
+  openApp,
+}) => {
   const operator = await server.signIn({ role: 'operator' });
   await operator.post('/operator/calendar', {
     period: 'holiday',
@@ -64,7 +67,10 @@ test('check 5: night is available on the same Tuesday in a holiday', async ({ se
   await expect(getService(page, 'Night')).toBeEnabled();
 });
 
-test('check 6: a deferred airport service is greyed out with its date', async ({ server, openApp }) => {
+test('check 6: a deferred airport service is greyed out with its date', async ({
+  server,
+  openApp,
+}) => {
   await createVehicle(server);
   const page = await openApp(await server.signIn());
   await choosePickup(page);
@@ -77,7 +83,11 @@ test('check 6: a deferred airport service is greyed out with its date', async ({
 });
 
 test('check 7: a member pays 14.00 € for a private ride', async ({ server, openApp }) => {
-  const { page, user } = await openRideOptions({ server, openApp, rider: await createMember(server) });
+  const { page, user } = await openRideOptions({
+    server,
+    openApp,
+    rider: await createMember(server),
+  });
   await expect(page.getByTestId('price-total')).toContainText('14.00 €');
 
   await continueToPayment(page);
@@ -86,8 +96,15 @@ test('check 7: a member pays 14.00 € for a private ride', async ({ server, ope
   expect(await getFirstRide(user)).toMatchObject({ state: 'confirmed', price_cents: 1400 });
 });
 
-test('check 7: a member pays 9.80 € for a shared ride that forms a group', async ({ server, openApp }) => {
-  const { page, user } = await openRideOptions({ server, openApp, rider: await createMember(server) });
+test('check 7: a member pays 9.80 € for a shared ride that forms a group', async ({
+  server,
+  openApp,
+}) => {
+  const { page, user } = await openRideOptions({
+    server,
+    openApp,
+    rider: await createMember(server),
+  });
   await bookRide(await server.signIn(), { scheduled_at: PICKUP_TIME, shared: true });
   await choosePickupTime(page, '2027-01-14T12:00');
   await turnOnSharing(page);
@@ -115,12 +132,17 @@ test('a phone in London books 20:00 in the valley', async ({ server, openApp }) 
   });
 });
 
-test('an alternative time is bookable when the only vehicle is taken', async ({ server, openApp }) => {
+test('an alternative time is bookable when the only vehicle is taken', async ({
+  server,
+  openApp,
+}) => {
   const { page } = await openRideOptions({ server, openApp });
   await bookRide(await server.signIn(), { scheduled_at: PICKUP_TIME });
   await choosePickupTime(page, '2027-01-14T12:00');
 
-  await getButton(page, /^Today, /).first().click();
+  await getButton(page, /^Today, /)
+    .first()
+    .click();
 
   await expect(getButton(page, /^Continue ·/)).toBeEnabled();
 });

@@ -51,7 +51,13 @@ function RouteField({ icon, iconColor, label, placeholder, location, onPress, ch
   const styles = useStyles();
   return (
     <Row gap="xs">
-      <Touchable aria-label={location ? t('booking.home.field', { label, value: location.label }) : placeholder} style={styles.field} onPress={onPress}>
+      <Touchable
+        aria-label={
+          location ? t('booking.home.field', { label, value: location.label }) : placeholder
+        }
+        style={styles.field}
+        onPress={onPress}
+      >
         <Icon name={icon} size={20} color={iconColor} />
         {location ? (
           <Column isFlexible>

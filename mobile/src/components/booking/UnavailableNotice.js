@@ -29,7 +29,8 @@ export function UnavailableNotice({ quote, option: selectedOption }) {
     ? t('booking.options.startsOnNotice', { date: formatLongDate(option.start_date) })
     : t(`booking.options.unavailable.${option.unavailable_reason}`);
   const hasAlternatives = quote.alternative_times.length > 0;
-  const canShare = !isShared && option.matching_ride_count > 0 && !option.sharing_unavailable_reason;
+  const canShare =
+    !isShared && option.matching_ride_count > 0 && !option.sharing_unavailable_reason;
   if (!hasAlternatives && !canShare) return <Notice tone="warning" title={message} />;
   return (
     <Card>

@@ -4,11 +4,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../hooks/adapters';
 import { useArea } from '../../hooks/area';
 import { createStyles, useTheme } from '../../styles/theme';
+import { MapCredits } from './MapCredits';
 import { MeetingPointPins } from './MeetingPointPins';
 import { DotMarker, DropoffMarker, PickupMarker } from './PointMarkers';
 import { VehicleMarker } from './VehicleMarker';
 import { createCamera, getOverviewBounds } from './camera';
-import { MapCredits } from './MapCredits';
 import { createAreaSources, createCircleSource, createRouteSource } from './mapStyle';
 
 /** Returns the same object for as long as `value` serialises to the same JSON. */

@@ -108,5 +108,10 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     backgroundColor: colors.primary,
   },
   count: { fontSize: 10, lineHeight: 15, fontWeight: '700', textAlign: 'center' },
-  label: { maxWidth: LABEL_MAX_WIDTH, color: colors.map.label, textShadowColor: colors.map.land, textShadowRadius: 3 },
+  label: {
+    maxWidth: LABEL_MAX_WIDTH,
+    color: colors.map.label,
+    textShadowColor: colors.map.land,
+    textShadowRadius: 3,
+  },
 }));

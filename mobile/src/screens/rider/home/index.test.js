@@ -105,11 +105,16 @@ test('a ride in progress is drawn on the map', async () => {
 
   await screen.findByText('Ride in progress');
 
-  expect(getSource('reinette-route').data.features[0].geometry.coordinates).toEqual(ride.route_line);
+  expect(getSource('reinette-route').data.features[0].geometry.coordinates).toEqual(
+    ride.route_line,
+  );
 });
 
 test('a ride in progress shows its vehicle', async () => {
-  const ridePosition = { position: { ...NEAR_CHANTEMERLE, heading: 90, recorded_at: NOW.toISOString() }, position_age_s: 5 };
+  const ridePosition = {
+    position: { ...NEAR_CHANTEMERLE, heading: 90, recorded_at: NOW.toISOString() },
+    position_age_s: 5,
+  };
   await renderApp({ state: { rides: [buildRide({ state: 'en_route' })], ridePosition } });
 
   expect(await screen.findByLabelText('Vehicle position')).toBeOnTheScreen();

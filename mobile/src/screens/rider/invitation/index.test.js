@@ -9,7 +9,10 @@ import { renderApp } from '../../../../test/renderApp';
 const INVITATION_URL = 'reinette://join/abc123';
 
 function renderInvitation(overrides) {
-  return renderApp({ state: { invitation: buildInvitation(overrides) }, initialUrl: INVITATION_URL });
+  return renderApp({
+    state: { invitation: buildInvitation(overrides) },
+    initialUrl: INVITATION_URL,
+  });
 }
 
 test('a link opened while signed out shows the invitation after sign-in', async () => {

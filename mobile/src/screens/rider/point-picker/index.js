@@ -23,7 +23,11 @@ export function PointPickerScreen({ route }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.map, picker.isSearching && styles.hidden]} accessibilityElementsHidden={picker.isSearching} importantForAccessibility={picker.isSearching ? 'no-hide-descendants' : 'auto'}>
+      <View
+        style={[styles.map, picker.isSearching && styles.hidden]}
+        accessibilityElementsHidden={picker.isSearching}
+        importantForAccessibility={picker.isSearching ? 'no-hide-descendants' : 'auto'}
+      >
         <AreaMap
           hasMeetingPoints
           {...picker.mapContent}

@@ -74,7 +74,9 @@ test('the nearest meeting point is listed first and selected', async () => {
 });
 
 test('the selected meeting point becomes the destination', async () => {
-  const { server, user } = await renderDropoffPicker({ nearbyMeetingPoints: NEARBY_MEETING_POINTS });
+  const { server, user } = await renderDropoffPicker({
+    nearbyMeetingPoints: NEARBY_MEETING_POINTS,
+  });
   await pressMap(POINT);
 
   await user.press(await screen.findByRole('radio', { name: /Les Toulouzannes/ }));
@@ -146,7 +148,9 @@ test('an airport is chosen in one press', async () => {
 });
 
 test('a location is saved under a name', async () => {
-  const { server, user } = await renderDropoffPicker({ nearbyMeetingPoints: NEARBY_MEETING_POINTS });
+  const { server, user } = await renderDropoffPicker({
+    nearbyMeetingPoints: NEARBY_MEETING_POINTS,
+  });
   await pressMap(POINT);
 
   await pressButton(user, 'Save this place');

@@ -33,15 +33,17 @@ function RideOptions({ route }) {
       header={<Header title={t('booking.options.title')} step={2} stepCount={3} />}
       footer={
         <>
-        {priceFootnote && (
-          <Text variant="small" color="textSecondary" align="center">{priceFootnote}</Text>
-        )}
-        <Button
-          label={continueLabel}
-          isLoading={flow.isUpdating}
-          isDisabled={!flow.canContinue}
-          onPress={flow.openConfirmation}
-        />
+          {priceFootnote && (
+            <Text variant="small" color="textSecondary" align="center">
+              {priceFootnote}
+            </Text>
+          )}
+          <Button
+            label={continueLabel}
+            isLoading={flow.isUpdating}
+            isDisabled={!flow.canContinue}
+            onPress={flow.openConfirmation}
+          />
         </>
       }
     >

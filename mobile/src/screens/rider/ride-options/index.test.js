@@ -142,7 +142,10 @@ test('a shared price comes with the private price and its deadline', async () =>
 test('sharing is disabled when it is too late to find a match', async () => {
   await renderQuote({ options: { private: { sharing_unavailable_reason: 'too_late_to_share' } } });
 
-  expect(await screen.findByRole('switch', { name: 'Share this ride' })).toHaveProp('disabled', true);
+  expect(await screen.findByRole('switch', { name: 'Share this ride' })).toHaveProp(
+    'disabled',
+    true,
+  );
 });
 
 test('a refused quote shows the message and keeps the time editable', async () => {

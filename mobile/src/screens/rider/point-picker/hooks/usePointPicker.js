@@ -5,10 +5,7 @@ import { useSurroundings } from '../../../../hooks/area';
 import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
 import { getNextBookingRoute } from '../../../../hooks/useStartBooking';
 import { isSamePoint } from '../../../../utils/geometry';
-import {
-  convertNamedLocation,
-  listCandidates,
-} from '../../../../utils/rideLocations';
+import { convertNamedLocation, listCandidates } from '../../../../utils/rideLocations';
 
 export const MEETING_POINT_RADIUS_M = 150;
 // At this zoom the search circle is about 200 points wide.
