@@ -14,6 +14,8 @@ import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './MapSheet';
 const TOOLBAR_HEIGHT = 64;
 // The map keeps this height under the toolbar while the sheet is collapsed.
 const MIN_MAP_HEIGHT = 96;
+// The default spring slows down with the frame rate, and the map is costly to draw.
+const SNAP_ANIMATION = { duration: 220 };
 
 /**
  * A full-screen map under a sheet. Collapsed, the sheet fits `summary`; expanded, it also shows
@@ -34,10 +36,12 @@ export function RouteScreen({ mapProps, toolbar, summary, children }) {
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
   const expandedHeight = Math.max(screenHeight - toolbarBottom, HANDLE_HEIGHT + MIN_MAP_HEIGHT);
   const collapsedHeight = Math.min(HANDLE_HEIGHT + summaryHeight, expandedHeight - MIN_MAP_HEIGHT);
+  // On a small phone the route may pass under the toolbar, which leaves it room to be legible.
+  const mapTopPadding = Math.min(toolbarBottom, Math.max(0, screenHeight - collapsedHeight) / 4);
 
   return (
     <View style={styles.screen} onLayout={handleScreenLayout}>
-      <AreaMap {...mapProps} padding={{ top: toolbarBottom, bottom: collapsedHeight }} />
+      <AreaMap {...mapProps} padding={{ top: mapTopPadding, bottom: collapsedHeight }} />
       <Row justify="space-between" style={[styles.toolbar, { top: insets.top }]}>
         {toolbar}
       </Row>
@@ -45,6 +49,7 @@ export function RouteScreen({ mapProps, toolbar, summary, children }) {
         ref={sheetRef}
         snapPoints={[collapsedHeight, expandedHeight]}
         enableDynamicSizing={false}
+        animationConfigs={SNAP_ANIMATION}
         animateOnMount={false}
         handleComponent={null}
         backgroundComponent={SheetBackground}

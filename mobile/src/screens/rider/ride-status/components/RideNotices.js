@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components';
 import { formatDuration, formatPrice, formatTime } from '../../../../i18n/format';
 
-const SHARING_NOTICE_STATES = ['confirmed', 'assigned'];
+const PRICE_NOTICE_STATES = ['confirmed', 'assigned'];
 const SHARING_APPEARANCES = {
+  private: { tone: 'success', icon: 'check-circle' },
   searching: { tone: 'info', icon: 'person-search' },
   grouped: { tone: 'success', icon: 'group' },
   fallback: { tone: 'neutral', icon: 'person' },
@@ -13,7 +14,7 @@ export function RideNotices({ ride, tracking }) {
   return (
     <>
       <TrackingNotice tracking={tracking} />
-      {SHARING_NOTICE_STATES.includes(ride.state) && <SharingNotice ride={ride} />}
+      {PRICE_NOTICE_STATES.includes(ride.state) && <PriceNotice ride={ride} />}
       <EndingNotice ride={ride} />
     </>
   );
@@ -35,10 +36,10 @@ function TrackingNotice({ tracking: { isDelayed, isServingOtherTrip, ageS } }) {
   return <Notice tone="neutral" icon="schedule" message={t('rideStatus.tracking.otherTrip')} />;
 }
 
-function SharingNotice({ ride }) {
+function PriceNotice({ ride }) {
   const { t } = useTranslation();
   const status = ride.sharing_status;
-  if (status === 'private') return null;
+  if (status === 'private' && ride.state !== 'confirmed') return null;
   const values = {
     price: formatPrice(ride.price_cents),
     sharedPrice: ride.price_if_shared_cents && formatPrice(ride.price_if_shared_cents),
