@@ -46,7 +46,7 @@ test('check 4: night is unavailable on a Tuesday in school term', async ({ serve
 
   await choosePickupTime(page, TUESDAY_NIGHT);
 
-  await expect(getService(page, 'Night')).toContainText('Thu 21 Jan, 20:00');
+  await expect(getService(page, 'Night')).toContainText('from 21 Jan, 20:00');
   await expect(getService(page, 'Night')).toBeDisabled();
 });
 

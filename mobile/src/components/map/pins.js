@@ -5,10 +5,10 @@ import { projectPoint, toPoint, toPosition } from '../../utils/geometry';
 
 export const PIN_SIZE = 28;
 export const LABEL_HEIGHT = 16;
-export const LABEL_MAX_WIDTH = 150;
+export const LABEL_MAX_WIDTH = 180;
 export const LABEL_OFFSET = PIN_SIZE / 2 + 3;
 
-const CLUSTER_RADIUS_PX = 42;
+const CLUSTER_RADIUS_PX = 50;
 const CLUSTER_MAX_ZOOM = 15;
 // From this zoom on a label names the meeting point; below it, the commune.
 const POINT_LABEL_ZOOM = 11;
@@ -76,7 +76,7 @@ function listLabelBoxes(label, { x, y }) {
 function layOutLabels(pins, { zoom, bounds }) {
   const [minX, maxX] = [bounds[0], bounds[2]].map((lng) => projectPoint({ lat: 0, lng }, zoom).x);
   const pixels = pins.map((pin) => projectPoint(pin.point, zoom));
-  const occupiedBoxes = pixels.map(({ x, y }) => createBox(x, y, PIN_SIZE, PIN_SIZE));
+  const occupiedBoxes = pixels.map(({ x, y }) => createBox(x, y, PIN_SIZE + 4, PIN_SIZE + 4));
   const usedLabels = new Set();
   const isFree = (box) =>
     box.left >= minX &&

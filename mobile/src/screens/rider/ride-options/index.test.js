@@ -45,7 +45,7 @@ test('a deferred service is disabled and shows its start date', async () => {
 test('a closed night service says when it opens', async () => {
   await renderRideOptions();
 
-  expect(await screen.findByRole('radio', { name: 'Night, Opens: Today, 20:00' })).toBeDisabled();
+  expect(await screen.findByRole('radio', { name: 'Night, from 20:00' })).toBeDisabled();
 });
 
 test('the cheapest available service is selected', async () => {

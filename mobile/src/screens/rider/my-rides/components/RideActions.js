@@ -42,7 +42,7 @@ export function RideActions({ ride }) {
           onPress={() => bookReturn(ride)}
         />
       )}
-      {ride.has_receipt && <ReceiptButton ride={ride} style={styles.button} />}
+      {ride.has_receipt && <ReceiptButton ride={ride} variant="text" style={styles.button} />}
     </Row>
   );
 }

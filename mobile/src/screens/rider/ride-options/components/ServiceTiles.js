@@ -1,13 +1,15 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Row, Skeleton, Text, Touchable } from '../../../../components';
 import { useDraftActions } from '../../../../hooks/bookingDraft';
 import { useNow } from '../../../../hooks/useNow';
 import {
-  formatDateTime,
+  IN_VALLEY,
   formatDistance,
   formatDuration,
   formatPrice,
   formatShortDate,
+  formatTime,
 } from '../../../../i18n/format';
 import { createStyles } from '../../../../styles/theme';
 
@@ -32,7 +34,11 @@ export function ServiceTiles({ quote, selectedOption }) {
       return t('booking.options.startsOn', { date: formatShortDate(option.start_date) });
     }
     if (option.opens_at) {
-      return t('booking.options.opensAt', { time: formatDateTime(option.opens_at, now) });
+      const isToday = isSameDay(option.opens_at, now, IN_VALLEY);
+      return t(isToday ? 'booking.options.opensAt' : 'booking.options.opensOn', {
+        date: formatShortDate(option.opens_at),
+        time: formatTime(option.opens_at),
+      });
     }
     return t(`booking.options.reasons.${option.unavailable_reason}`);
   }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { usePayForRide } from '../../../../hooks/booking';
 import { useIsOnline } from '../../../../hooks/connectivity';
@@ -7,6 +7,7 @@ import { usePayerSelection } from '../../../../hooks/usePayerSelection';
 
 export function useRidePayment(rideId) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const rideQuery = useRide(rideId);
   const payment = usePayForRide(rideId);
@@ -17,8 +18,8 @@ export function useRidePayment(rideId) {
 
   // Ride status shows both outcomes: paid, or cancelled when the time to pay ran out.
   useEffect(() => {
-    if (!isAwaitingPayment) navigation.popTo('RideStatus', { rideId });
-  }, [isAwaitingPayment, navigation, rideId]);
+    if (isFocused && !isAwaitingPayment) navigation.popTo('RideStatus', { rideId });
+  }, [isAwaitingPayment, isFocused, navigation, rideId]);
 
   return {
     rideQuery,
