@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { BackButton, RouteStrip } from '../../../../components';
 import { CodeStrip } from '../../../../components/CodeStrip';
+import { PushPrompt } from '../../../../components/PushPrompt';
 import { RouteScreen } from '../../../../components/map/RouteScreen';
 import { createRouteFocus } from '../../../../components/map/routeFocus';
-import { PushPrompt } from '../../../../components/PushPrompt';
 import { useRideTracking } from '../../../../hooks/rideStatus';
 import { formatReference } from '../../../../i18n/format';
 import { DriverRow } from './DriverRow';
