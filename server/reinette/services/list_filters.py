@@ -15,12 +15,21 @@ from reinette.schemas.list_filters import DateRangeFilter
 PHONE_PATTERN = re.compile(r"\+?[0-9 .()-]*[0-9][0-9 .()-]*")
 # Splitting on hyphens and apostrophes makes "jean pierre" find "Jean-Pierre".
 WORD_SEPARATOR_PATTERN = re.compile(r"[\s'’-]+")
+WORD_START_PREFIXES = ("", "% ", "%-", "%'")
+TRIGRAM_LENGTH = 3
+
+
+def build_like_condition(column: Mapped[Any], text: str, prefix: str = "%") -> ColumnElement[bool]:
+    """The expression on the left is that of the trigram indexes."""
+    escaped_text = re.sub(r"[\\%_]", r"\\\g<0>", text)
+    return func.normalize_text(column).like(func.normalize_text(f"{prefix}{escaped_text}%"))
 
 
 def build_contains_condition(column: Mapped[Any], text: str) -> ColumnElement[bool]:
-    """The expression on the left is that of the trigram indexes."""
-    escaped_text = re.sub(r"[\\%_]", r"\\\g<0>", text)
-    return func.normalize_text(column).like(func.normalize_text(f"%{escaped_text}%"))
+    """Match `text` anywhere. If it has no trigram, the index finds it only at a word's start."""
+    if len(text) >= TRIGRAM_LENGTH:
+        return build_like_condition(column, text)
+    return or_(*(build_like_condition(column, text, prefix) for prefix in WORD_START_PREFIXES))
 
 
 def extract_phone_digits(text: str) -> str:
@@ -31,7 +40,7 @@ def extract_phone_digits(text: str) -> str:
 def build_profile_condition(text: str) -> ColumnElement[bool]:
     """Match a part of the phone number, or every word of `text` in the name or the e-mail."""
     if PHONE_PATTERN.fullmatch(text):
-        return build_contains_condition(col(Profile.phone), extract_phone_digits(text))
+        return build_like_condition(col(Profile.phone), extract_phone_digits(text))
     word_conditions = (
         or_(
             build_contains_condition(col(Profile.name), word),

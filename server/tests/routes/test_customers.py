@@ -30,6 +30,7 @@ async def put_customer(client, operator, customer, **fields):
         "ZOE",
         "d’arc zoé",
         "zoe anne",
+        "an",
         "06 39 98 77",
         "+33 (0)6.39.98.77.88",
         "0033639987788",
