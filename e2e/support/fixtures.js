@@ -37,7 +37,7 @@ export const test = baseTest.extend({
     // Playwright requires a destructuring pattern here.
     // eslint-disable-next-line no-empty-pattern
     async ({}, use) => {
-      const fileServer = createServer(sirv(PREVIEW_DIRECTORY, { single: true }));
+      const fileServer = createServer(sirv(PREVIEW_DIRECTORY, { single: true, dev: true }));
       await once(fileServer.listen(0, '127.0.0.1'), 'listening');
       await use(`http://127.0.0.1:${fileServer.address().port}`);
       fileServer.close();
