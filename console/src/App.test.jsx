@@ -92,7 +92,7 @@ describe('layout', () => {
 
     await user.selectOptions(await screen.findByLabelText('Language'), 'fr');
 
-    await findHeading('Journal des modifications');
+    await findHeading('Journal d’audit');
     expect(localStorage.getItem('reinette.language')).toBe('fr');
   });
 

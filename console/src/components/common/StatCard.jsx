@@ -18,7 +18,7 @@ export default function StatCard({ label, value, hint, icon, tone, to }) {
       to={to}
       className={`flex items-center justify-between gap-3 rounded-xl bg-card px-5 py-4 shadow-card ${to ? 'ring-primary hover:ring-1' : ''}`}
     >
-      <div className="min-w-0">
+      <div className="min-w-0 self-start">
         <p className="text-secondary">{label}</p>
         {value === undefined ? (
           <Skeleton rowCount={1} className="w-16" />
