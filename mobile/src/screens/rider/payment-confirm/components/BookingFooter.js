@@ -39,7 +39,9 @@ export function BookingFooter({ flow }) {
         />
       )}
       <Button
-        label={t(flow.isShared ? 'booking.confirm.bookUpTo' : 'booking.confirm.book', { price: formatPrice(amountCents) })}
+        label={t(flow.isShared ? 'booking.confirm.bookUpTo' : 'booking.confirm.book', {
+          price: formatPrice(amountCents),
+        })}
         icon="lock"
         isLoading={booking.isPending}
         isDisabled={!flow.canBook && !booking.isPending}

@@ -31,24 +31,46 @@ function Surroundings({ surroundings, picker }) {
     );
   }
 
-  const hasMeetingPoints = surroundings.meetingPoints.length > 0;
-  const textKey = hasMeetingPoints ? 'booking.picker.nearby' : 'booking.picker.noneNearby';
   const radius = formatDistance(MEETING_POINT_RADIUS_M);
-  const title = t(`${textKey}Title`, { radius });
+  if (surroundings.meetingPoints.length > 0) {
+    return (
+      <>
+        <SheetTitle
+          title={t('booking.picker.nearbyTitle')}
+          hint={t('booking.picker.nearbyHint', { radius })}
+        />
+        <Candidates picker={picker} />
+      </>
+    );
+  }
+
+  // A searched location already is an address, so it comes before the form.
+  const isSearched = Boolean(picker.point.label);
   return (
     <>
-      <SheetTitle title={title} hint={t(`${textKey}Hint`, { radius })} />
-      {!hasMeetingPoints && <AddressForm onSelect={picker.selectSearchResult} />}
-      <Column gap="sm" role="radiogroup" aria-label={title}>
-        {picker.candidates.map((candidate, index) => (
-          <CandidateRow
-            key={candidate.meeting_point_id}
-            candidate={candidate}
-            isSelected={candidate === picker.selectedLocation}
-            onPress={() => picker.selectCandidate(index)}
-          />
-        ))}
-      </Column>
+      <SheetTitle
+        title={t('booking.picker.noneNearbyTitle', { radius })}
+        hint={t(isSearched ? 'booking.picker.searchedHint' : 'booking.picker.noneNearbyHint')}
+      />
+      {isSearched && <Candidates picker={picker} />}
+      <AddressForm onSelect={picker.selectSearchResult} />
+      {!isSearched && <Candidates picker={picker} />}
     </>
+  );
+}
+
+function Candidates({ picker }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm" role="radiogroup" aria-label={t(`booking.picker.${picker.end}Title`)}>
+      {picker.candidates.map((candidate, index) => (
+        <CandidateRow
+          key={index}
+          candidate={candidate}
+          isSelected={candidate === picker.selectedLocation}
+          onPress={() => picker.selectCandidate(index)}
+        />
+      ))}
+    </Column>
   );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useSurroundings } from '../../../../hooks/area';
+import { getOverviewBounds } from '../../../../components/map/camera';
+import { useArea, useSurroundings } from '../../../../hooks/area';
 import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
 import { getNextBookingRoute } from '../../../../hooks/useStartBooking';
-import { isSamePoint } from '../../../../utils/geometry';
+import { isSamePoint, toPoint } from '../../../../utils/geometry';
 import { convertNamedLocation, listCandidates } from '../../../../utils/rideLocations';
 
 export const MEETING_POINT_RADIUS_M = 150;
@@ -12,13 +13,21 @@ export const MEETING_POINT_RADIUS_M = 150;
 const SEARCH_CIRCLE_ZOOM = 15.2;
 const DESTINATION_KINDS = ['airport', 'station'];
 
-/** The camera follows `point` once it is known to be served, and otherwise stays where it is. */
+/** A served point is shown close up. An unserved one is shown with the area, to choose again. */
+function createFocus(point, isServed, area) {
+  if (isServed) return { center: point, zoom: SEARCH_CIRCLE_ZOOM };
+  const [west, south, east, north] = getOverviewBounds(area);
+  return { points: [point, toPoint([west, south]), toPoint([east, north])] };
+}
+
+/** `isServed` is undefined while it loads, and the camera stays where it is until then. */
 function useMapContent(point, isServed) {
-  const [center, setCenter] = useState(null);
-  if (isServed && center !== point) setCenter(point);
+  const { data: area } = useArea();
+  const [resolved, setResolved] = useState(null);
+  if (isServed !== undefined && resolved?.point !== point) setResolved({ point, isServed });
   return {
     circle: point && { center: point, radiusM: MEETING_POINT_RADIUS_M },
-    focus: center && { center, zoom: SEARCH_CIRCLE_ZOOM },
+    focus: resolved && createFocus(resolved.point, resolved.isServed, area),
   };
 }
 
@@ -33,7 +42,7 @@ export function usePointPicker({ end, point: initialPoint = null, isEditing = fa
   const surroundings = useSurroundings(point);
 
   const candidates = surroundings.data ? listCandidates(point, surroundings.data) : [];
-  const mapContent = useMapContent(point, candidates.length > 0);
+  const mapContent = useMapContent(point, surroundings.data && candidates.length > 0);
   const otherEnd = end === 'pickup' ? draft.dropoff : draft.pickup;
   const isOtherEnd = (location) => Boolean(otherEnd) && isSamePoint(location, otherEnd);
 
