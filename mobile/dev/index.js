@@ -1,4 +1,4 @@
-// The development entry for a phone: native adapters, with fakes for the clock and for payments.
+// The development entry for a phone: native adapters, with fakes for the clock, payments and push.
 import { createNativeAdapters } from '../src/adapters';
 import { registerDevApp } from './registerDevApp';
 

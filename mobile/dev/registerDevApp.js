@@ -1,21 +1,19 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { addDriverSync } from '../src/services/driver/driverSync';
+import { FakeCardForm } from './FakeCardForm';
 import { DebugPanel } from './debug-panel';
 import { createDevClock } from './devClock';
-import { createBookingFakes } from './groups/booking';
-import { createFamilyFakes } from './groups/family';
-import { createMoneyFakes } from './groups/money';
-import { createRideFakes } from './groups/ride';
+import { createFakeBilling } from './fakeBilling';
+import { createFakePush } from './fakePush';
 
 export function registerDevApp(platformAdapters) {
   const adapters = addDriverSync({
     ...platformAdapters,
+    billing: createFakeBilling(),
+    CardForm: FakeCardForm,
     clock: createDevClock(platformAdapters.server.baseUrl),
-    ...createBookingFakes(platformAdapters),
-    ...createFamilyFakes(platformAdapters),
-    ...createMoneyFakes(platformAdapters),
-    ...createRideFakes(platformAdapters),
+    push: createFakePush(),
   });
   registerRootComponent(() => (
     <App adapters={adapters}>

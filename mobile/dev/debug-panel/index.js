@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { Icon, Sheet, Touchable } from '../../src/components';
 import { createStyles } from '../../src/styles/theme';
-import { BookingDebugSection } from '../groups/booking';
-import { FamilyDebugSection } from '../groups/family';
-import { MoneyDebugSection } from '../groups/money';
-import { RideDebugSection } from '../groups/ride';
 import { ClockSection } from './ClockSection';
+import { DriveSection } from './DriveSection';
 import { LoginSection } from './LoginSection';
 import { MailboxSection } from './MailboxSection';
+import { PaymentSection } from './PaymentSection';
+import { PushSection } from './PushSection';
 
 /** A narrow handle in the right margin of the screen, which opens the development tools. */
 export function DebugPanel() {
@@ -28,10 +27,9 @@ export function DebugPanel() {
         <LoginSection onClose={closePanel} />
         <MailboxSection />
         <ClockSection />
-        <BookingDebugSection onClose={closePanel} />
-        <MoneyDebugSection onClose={closePanel} />
-        <RideDebugSection onClose={closePanel} />
-        <FamilyDebugSection onClose={closePanel} />
+        <PaymentSection />
+        <DriveSection onClose={closePanel} />
+        <PushSection />
       </Sheet>
     </>
   );

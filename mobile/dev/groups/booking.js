@@ -1,7 +1,0 @@
-export function createBookingFakes() {
-  return {};
-}
-
-export function BookingDebugSection() {
-  return null;
-}

@@ -1,5 +1,0 @@
-export { DriveSection as RideDebugSection } from '../debug-panel/DriveSection';
-
-export function createRideFakes() {
-  return {};
-}

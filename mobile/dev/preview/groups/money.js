@@ -1,1 +1,0 @@
-export { createMoneyAdapters as createMoneyPreviewAdapters } from '../../../src/adapters/groups/money';

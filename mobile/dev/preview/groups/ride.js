@@ -1,6 +1,0 @@
-import { createPreviewBackgroundLocation } from '../backgroundLocation';
-import { previewSharing } from '../sharing';
-
-export function createRidePreviewAdapters() {
-  return { backgroundLocation: createPreviewBackgroundLocation(), sharing: previewSharing };
-}

@@ -1,5 +1,0 @@
-import { createExpoPush } from '../expoPush';
-
-export function createFamilyAdapters() {
-  return { push: createExpoPush() };
-}
