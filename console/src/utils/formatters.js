@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
-import { enGB, fr } from 'date-fns/locale';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
 import i18n from 'i18next';
 import { toLocalTime } from './localTime';
 
