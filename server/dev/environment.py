@@ -8,12 +8,14 @@ from dev.fake_push import FakePushGateway
 from reinette.gateways import Gateways
 from reinette.settings import Settings
 
+DEV_SECRET_KEY = "development-only-secret-0123456789-abcdefghij"
+
 
 def create_dev_settings(database_url: str, public_url: str = "http://127.0.0.1:8000") -> Settings:
     return Settings(
         database_url=database_url,
         public_url=public_url,
-        secret_key=SecretStr("development-only-secret-0123456789-abcdefghij"),
+        secret_key=SecretStr(DEV_SECRET_KEY),
         smtp_host="127.0.0.1",
         mail_from="reinette@example.com",
     )

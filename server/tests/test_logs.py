@@ -5,8 +5,8 @@ import sys
 import httpx
 
 from reinette.logs import PrivateFormatter
-from tests.production_server import run_production_server
-from tests.smtp_server import create_certificate, run_smtp_server
+from dev.production_server import run_production_server
+from dev.smtp_server import create_certificate, run_smtp_server
 
 EMAIL = "noah@example.com"
 PHONE = "+33639981234"
@@ -30,10 +30,10 @@ def test_production_log_holds_no_personal_data(database_url, tmp_path):
     log_path, certificate_path = tmp_path / "server.log", create_certificate(tmp_path)
     settings = {"DATABASE_URL": database_url, "SSL_CERT_FILE": certificate_path}
     with (
-        run_smtp_server(certificate_path) as (smtp_port, messages),
-        run_production_server(log_path, SMTP_PORT=smtp_port, **settings) as url,
+        run_smtp_server(certificate_path) as mailbox,
+        run_production_server(log_path, SMTP_PORT=mailbox.port, **settings) as server,
     ):
-        private_values = use_api_as_new_rider(url, messages)
+        private_values = use_api_as_new_rider(server.url, mailbox.messages)
 
     log = log_path.read_text()
     assert "PATCH /me 200" in log

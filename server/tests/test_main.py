@@ -6,8 +6,8 @@ from pydantic import ValidationError
 
 from dev.databases import DEFAULT_DATABASE_URL
 from dev.fake_push import FakePushGateway
+from dev.production_server import PRODUCTION_ENVIRONMENT
 from reinette.main import create_production_app
-from tests.production_server import PRODUCTION_ENVIRONMENT
 
 
 @pytest.fixture

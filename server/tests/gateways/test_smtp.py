@@ -4,7 +4,8 @@ from dev.databases import DEFAULT_DATABASE_URL
 from dev.environment import create_dev_settings
 from reinette.gateways.mail import Mail, MailDeliveryError
 from reinette.gateways.smtp import SmtpMailGateway
-from tests.smtp_server import create_certificate, find_free_port, run_smtp_server
+from dev.ports import find_free_port
+from dev.smtp_server import create_certificate, run_smtp_server
 
 MAIL = Mail("noah@example.com", "Léa est arrivée", "<b>x</b> =1+1")
 
@@ -27,31 +28,27 @@ async def send_mail(port, mail=MAIL):
 
 
 async def test_mail_is_delivered_as_plain_text(trusted_server):
-    port, messages = trusted_server
+    await send_mail(trusted_server.port)
 
-    await send_mail(port)
-
-    [message] = messages
+    [message] = trusted_server.messages
     assert (message["To"], message["Subject"]) == (MAIL.to, MAIL.subject)
     assert (message.get_content_type(), message.get_content().strip()) == ("text/plain", MAIL.body)
 
 
 async def test_line_break_in_subject_adds_no_header(trusted_server):
-    port, messages = trusted_server
+    await send_mail(trusted_server.port, Mail(MAIL.to, "Léa\r\nBcc: other@example.com", MAIL.body))
 
-    await send_mail(port, Mail(MAIL.to, "Léa\r\nBcc: other@example.com", MAIL.body))
-
-    assert messages[0]["Subject"] == "Léa Bcc: other@example.com"
+    assert trusted_server.messages[0]["Subject"] == "Léa Bcc: other@example.com"
 
 
 async def test_server_without_tls_is_refused():
-    with run_smtp_server(None) as (port, _), pytest.raises(MailDeliveryError):
-        await send_mail(port)
+    with run_smtp_server(None) as mailbox, pytest.raises(MailDeliveryError):
+        await send_mail(mailbox.port)
 
 
 async def test_untrusted_certificate_is_refused(certificate_path):
-    with run_smtp_server(certificate_path) as (port, _), pytest.raises(MailDeliveryError):
-        await send_mail(port)
+    with run_smtp_server(certificate_path) as mailbox, pytest.raises(MailDeliveryError):
+        await send_mail(mailbox.port)
 
 
 async def test_closed_port_raises_delivery_error():

@@ -2,7 +2,6 @@
 
 import asyncio
 import os
-import socket
 import sys
 from contextlib import asynccontextmanager, suppress
 
@@ -11,6 +10,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.fake_payments import FakePaymentMode
+from dev.ports import find_free_port
 from reinette.rules.ride_states import RideState
 from reinette.scheduler import run_all_jobs
 from reinette.services import payment_gateway
@@ -68,8 +68,7 @@ async def wait_until(get_condition):
 @asynccontextmanager
 async def start_worker(context):
     """Yield a server process on the test's database, and a client for it."""
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        port = probe.getsockname()[1]
+    port = find_free_port()
     environment = {"DATABASE_URL": context.database.url, "DEV_HOST": "127.0.0.1", "PORT": str(port)}
     arguments = ["-m", "dev", "--no-demo", "--now", context.clock.now().isoformat()]
     process = await asyncio.create_subprocess_exec(
