@@ -40,7 +40,9 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
-    for router in collect_attributes(routes, "router"):
+    # Routes are tried in order, and the many operator routes get few of the requests.
+    routers = collect_attributes(routes, "router")
+    for router in sorted(routers, key=lambda router: router.prefix.startswith("/operator")):
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

@@ -1,13 +1,14 @@
 """Connections, transactions and the events that a transaction publishes."""
 
 import json
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator, Iterable, Mapping
 from contextlib import asynccontextmanager
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import URL, make_url, text
-from sqlalchemy.ext.asyncio import create_async_engine
+from sqlalchemy import URL, Executable, Row, make_url, text
+from sqlalchemy.engine.interfaces import IsolationLevel
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from reinette.cache import ProcessCache
@@ -17,6 +18,14 @@ EVENT_CHANNEL = "reinette_events"
 CACHE_TOPIC = "cache"
 CONNECT_TIMEOUT_S = 5
 POOL_TIMEOUT_S = 10
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_S,
+    "options": "-c timezone=UTC",
+    # Detects within about 20 s a host that disappeared without closing the connection.
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 20_000,
+}
 
 NOTIFY_STATEMENT = text(
     f"SELECT pg_notify('{EVENT_CHANNEL}', payload) FROM unnest(CAST(:payloads AS text[])) payload"
@@ -51,27 +60,32 @@ def decode_event(payload: str) -> tuple[list[str], dict[str, Any]]:
     return message["topics"], message["event"]
 
 
+def create_engine(settings: DatabaseSettings, isolation_level: IsolationLevel) -> AsyncEngine:
+    return create_async_engine(
+        build_sqlalchemy_url(settings.database_url),
+        isolation_level=isolation_level,
+        pool_size=settings.database_pool_size,
+        # An overflow connection is closed after use, and loses its prepared statements.
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_S,
+        connect_args=CONNECTION_PARAMETERS,
+        # Keeps personal data out of logged exceptions.
+        hide_parameters=True,
+    )
+
+
 class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         self.url = settings.database_url
         self.cache = ProcessCache()
-        # Autocommit is the pool's default, because most sessions only read and each switch of
-        # isolation level costs time. Both engines share the pool.
-        self._autocommit_engine = create_async_engine(
-            build_sqlalchemy_url(self.url),
-            isolation_level="AUTOCOMMIT",
-            pool_size=settings.database_pool_size,
-            max_overflow=settings.database_pool_size,
-            pool_timeout=POOL_TIMEOUT_S,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
-            # Keeps personal data out of logged exceptions.
-            hide_parameters=True,
-        )
-        self.engine = self._autocommit_engine.execution_options(isolation_level="READ COMMITTED")
+        # With a pool each, reads never queue behind transactions that wait for a lock, and no
+        # connection pays for a switch of isolation level.
+        self.engine = create_engine(settings, "READ COMMITTED")
+        self._autocommit_engine = create_engine(settings, "AUTOCOMMIT")
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
-        """Open a transaction that commits when the block exits. This is the only commit point."""
+        """Open a transaction that commits when the block exits. Helpers never commit."""
         async with AsyncSession(self.engine, expire_on_commit=False) as session:
             yield session
             if payloads := session.info.get("payloads"):
@@ -88,5 +102,11 @@ class Database:
         async with AsyncSession(self._autocommit_engine, autoflush=False) as session:
             yield session
 
+    async def fetch_row(self, statement: Executable, parameters: Mapping[str, Any]) -> Row[Any]:
+        """Run `statement` as a transaction of its own, in one round trip, and return its row."""
+        async with self._autocommit_engine.connect() as connection:
+            return (await connection.execute(statement, parameters)).one()
+
     async def close(self) -> None:
+        await self.engine.dispose()
         await self._autocommit_engine.dispose()

@@ -40,6 +40,9 @@ def convert_to_refusal(error: Exception) -> RefusalError:
             return InvalidRequestError()
         case database_errors.OperationalError() | database_errors.TimeoutError():
             return ServiceUnavailableError()
+        case database_errors.DBAPIError(connection_invalidated=True):
+            # PostgreSQL ended the session, for example because its transaction stalled.
+            return ServiceUnavailableError()
     return InternalError()
 
 

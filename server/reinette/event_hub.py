@@ -11,7 +11,7 @@ import psycopg
 
 from reinette.database import (
     CACHE_TOPIC,
-    CONNECT_TIMEOUT_S,
+    CONNECTION_PARAMETERS,
     EVENT_CHANNEL,
     Database,
     build_libpq_url,
@@ -56,7 +56,7 @@ class EventHub:
 
     async def _listen(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            build_libpq_url(self._database.url), autocommit=True, connect_timeout=CONNECT_TIMEOUT_S
+            build_libpq_url(self._database.url), autocommit=True, **CONNECTION_PARAMETERS
         ) as connection:
             await connection.execute(f"LISTEN {EVENT_CHANNEL}")
             self._database.cache.clear()

@@ -1,5 +1,6 @@
 """The production entry point, which `reinette serve` runs in each worker."""
 
+import gc
 from pkgutil import resolve_name
 from typing import Any
 
@@ -11,6 +12,16 @@ from reinette.gateways import Gateways
 from reinette.gateways.smtp import SmtpMailGateway
 from reinette.logs import configure_logging
 from reinette.settings import Settings
+
+# With the default of 700, every request triggers several collections.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
+
+def tune_garbage_collector() -> None:
+    """Exempt the objects of start-up from collections, which pause every request in progress."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
 
 def load_gateway(factory_path: str | None) -> Any:
@@ -25,4 +36,6 @@ def create_production_app() -> FastAPI:
         payments=load_gateway(settings.payment_gateway),
         push=load_gateway(settings.push_gateway),
     )
-    return create_app(settings, gateways, SystemClock())
+    app = create_app(settings, gateways, SystemClock())
+    tune_garbage_collector()
+    return app

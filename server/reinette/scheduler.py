@@ -18,7 +18,7 @@ from reinette.discovery import collect_attributes
 @dataclass(frozen=True)
 class Job:
     run: Callable[[AppContext], Awaitable[None]]
-    interval_s: int
+    interval_s: float
     # The number of runs that may overlap on one worker.
     max_instances: int = 1
 

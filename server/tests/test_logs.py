@@ -4,9 +4,9 @@ import sys
 
 import httpx
 
-from reinette.logs import PrivateFormatter
 from dev.production_server import run_production_server
 from dev.smtp_server import create_certificate, run_smtp_server
+from reinette.logs import PrivateFormatter
 
 EMAIL = "noah@example.com"
 PHONE = "+33639981234"

@@ -13,6 +13,8 @@ from reinette.settings import Settings
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # Above the longest gateway timeout, so that a payment in progress can finish.
 SHUTDOWN_TIMEOUT_S = 15
+# A new worker answers only after its imports. With uvicorn's 5 s, a busy host never starts one.
+WORKER_HEALTH_CHECK_TIMEOUT_S = 60
 
 commands = typer.Typer()
 
@@ -43,4 +45,5 @@ def serve_app(
         # Events are small, and each compressed connection would keep its own buffers.
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_S,
     )

@@ -11,13 +11,14 @@ from reinette.context import AppContext
 from reinette.errors.base import RateLimitedError
 from reinette.models.rate_limits import RateLimitCounter
 
-# Built once, because it runs on every quote and booking.
+# Runs on every quote and booking. It does not wait for the disk, so a crash of PostgreSQL can lose
+# the counts of the last second.
 COUNT_STATEMENT = text("""
     INSERT INTO rate_limit_counter (key, window_ends_at, request_count)
     VALUES (:key, :window_ends_at, 1)
     ON CONFLICT (key, window_ends_at)
         DO UPDATE SET request_count = rate_limit_counter.request_count + 1
-    RETURNING request_count
+    RETURNING request_count, set_config('synchronous_commit', 'off', true)
 """)
 
 
@@ -41,10 +42,8 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: obj
     now = context.clock.now()
     window_ends_at = calculate_window_end(now, limit.window)
     parameters = {"key": f"{limit.name}:{subject}", "window_ends_at": window_ends_at}
-    async with context.database.begin() as session:
-        connection = await session.connection()
-        request_count = (await connection.execute(COUNT_STATEMENT, parameters)).scalar_one()
-    if request_count > limit.max_requests:
+    counter = await context.database.fetch_row(COUNT_STATEMENT, parameters)
+    if counter.request_count > limit.max_requests:
         raise RateLimitedError(
             retry_after_min=math.ceil((window_ends_at - now) / timedelta(minutes=1))
         )

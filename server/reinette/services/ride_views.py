@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import text
-from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from reinette.context import AppContext
@@ -95,19 +94,17 @@ def build_cancellation_fields(ride: Ride, timeline: list[dict[str, Any]]) -> dic
     }
 
 
-async def load_related_fields(session: AsyncSession, ride: Ride) -> dict[str, Any]:
+async def load_related_fields(context: AppContext, ride: Ride) -> dict[str, Any]:
     parameters = {
         name: getattr(ride, name) for name in ("id", "rider_id", "driver_id", "vehicle_id")
     }
-    connection = await session.connection()
-    return (await connection.execute(RELATED_STATEMENT, parameters)).one()._asdict()
+    return (await context.database.fetch_row(RELATED_STATEMENT, parameters))._asdict()
 
 
 async def build_ride_detail(context: AppContext, user: Profile, ride: Ride) -> RideDetail:
     """Return the detail of a committed `ride` that `user` may see."""
     area = await get_area(context)
-    async with context.database.read() as session:
-        related_fields = await load_related_fields(session, ride)
+    related_fields = await load_related_fields(context, ride)
     summary_fields = add_summary_fields(ride.model_dump())
     is_searching = summary_fields["sharing_status"] is SharingStatus.SEARCHING
     line = area.routing.get_line(

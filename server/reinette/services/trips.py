@@ -19,7 +19,15 @@ from reinette.services.slots import Slot, create_ride_request, find_join_slot, f
 
 __all__ = ["RideRequest", "Slot", "create_ride_request", "find_join_slot", "find_slot"]
 
-LOCK_SCHEDULE_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtext('schedule'))")
+# A frozen or unreachable worker would otherwise keep the lock, and stop all bookings. Waiters
+# outlast it, and still answer within the app's 15 s request timeout.
+MAX_LOCK_IDLE_TIME = "5s"
+MAX_LOCK_WAIT = "10s"
+LOCK_SCHEDULE_STATEMENT = text(f"""
+    SELECT set_config('idle_in_transaction_session_timeout', '{MAX_LOCK_IDLE_TIME}', true),
+        set_config('lock_timeout', '{MAX_LOCK_WAIT}', true),
+        pg_advisory_xact_lock(hashtext('schedule'))
+""")
 
 
 async def lock_schedule(session: AsyncSession) -> None:

@@ -2,10 +2,10 @@ import pytest
 
 from dev.databases import DEFAULT_DATABASE_URL
 from dev.environment import create_dev_settings
-from reinette.gateways.mail import Mail, MailDeliveryError
-from reinette.gateways.smtp import SmtpMailGateway
 from dev.ports import find_free_port
 from dev.smtp_server import create_certificate, run_smtp_server
+from reinette.gateways.mail import Mail, MailDeliveryError
+from reinette.gateways.smtp import SmtpMailGateway
 
 MAIL = Mail("noah@example.com", "Léa est arrivée", "<b>x</b> =1+1")
 

@@ -4,6 +4,7 @@ import asyncio
 import os
 import sys
 from contextlib import asynccontextmanager, suppress
+from functools import partial
 
 import httpx
 import pytest
@@ -17,7 +18,13 @@ from reinette.services import payment_gateway
 from reinette.services.payment_reconciliation import send_payment_operations
 from tests.factories.driver import cancel_as_rider
 from tests.factories.fleet import create_vehicle
-from tests.factories.payments import CREDIT_PAYER, add_credit, get_card_totals, get_credit_cents
+from tests.factories.payments import (
+    CREDIT_PAYER,
+    NEW_CARD_PAYER,
+    add_credit,
+    get_card_totals,
+    get_credit_cents,
+)
 from tests.factories.purchases import (
     complete_new_ride,
     fail_commits,
@@ -31,6 +38,7 @@ from tests.factories.rides import DEFAULT_PRICE_CENTS, book_ride, get_ride, post
 
 POLL_INTERVAL_S = 0.05
 POLL_TIMEOUT_S = 120
+IDEMPOTENCY_KEY = "first-attempt"
 
 
 @pytest.fixture(autouse=True)
@@ -235,6 +243,30 @@ async def test_worker_killed_between_charge_and_commit_loses_no_cent(context, ri
 
     assert await get_credit_cents(context, rider) == 2000
     assert await get_card_totals(context) == (0, 2000)
+
+
+async def test_booking_retried_after_a_killed_worker_is_charged_once(client, context, rider):
+    await create_vehicle(context)
+    async with (
+        start_worker(context) as (process, worker_client),
+        context.database.engine.begin() as connection,
+    ):
+        await connection.execute(text("LOCK TABLE saved_card IN SHARE MODE"))
+        # The worker saves the card in its second transaction, which follows the authorization.
+        payer = NEW_CARD_PAYER | {"should_save_card": True}
+        post = partial(
+            post_booking, context=context, user=rider, idempotency_key=IDEMPOTENCY_KEY, payer=payer
+        )
+        request = asyncio.create_task(post(worker_client))
+        await wait_until(context.gateways.payments.list_charges)
+        process.kill()
+        with pytest.raises(httpx.TransportError):
+            await request
+
+    response = await post(client)
+
+    assert response.json()["state"] == "confirmed"
+    assert await get_card_totals(context) == (DEFAULT_PRICE_CENTS, 0)
 
 
 async def run_jobs_and_get_credit(context, user):
