@@ -2,7 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { CrashBoundary } from './components/CrashBoundary';
@@ -46,7 +46,7 @@ export function App({ adapters, children }) {
           <SessionActionsContext value={sessionActions}>
             <GestureHandlerRootView>
               <SafeAreaProvider>
-                <PaperProvider theme={buildPaperTheme(theme)}>
+                <PaperThemeProvider theme={buildPaperTheme(theme)}>
                   <StatusBar style="auto" />
                   <ToastProvider>
                     <LiveProvider>
@@ -58,7 +58,7 @@ export function App({ adapters, children }) {
                       {children}
                     </LiveProvider>
                   </ToastProvider>
-                </PaperProvider>
+                </PaperThemeProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </SessionActionsContext>

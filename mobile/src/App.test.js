@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildProfile } from '../test/groups/accounts';
+import { buildProfile } from '../test/fixtures/accounts';
 import { createInMemoryServer } from '../test/inMemoryServer';
 import { advanceTime, renderApp, restartApp } from '../test/renderApp';
 

@@ -1,21 +1,20 @@
 // Stores state and returns fixtures. It holds no business rule, and all its traffic is validated.
 import { AxiosError } from 'axios';
 import { Refusal } from './Refusal';
-import { accountRoutes, createAccountState } from './groups/accounts';
-import { bookingRoutes, createBookingState } from './groups/booking';
-import { createFamilyState, familyRoutes } from './groups/family';
-import { createMoneyState, moneyRoutes } from './groups/money';
-import { createRideState, rideRoutes } from './groups/ride';
 import { checkRequest, checkResponse, reportViolation } from './openApiContract';
+import * as accounts from './routes/accounts';
+import * as area from './routes/area';
+import * as driver from './routes/driver';
+import * as family from './routes/family';
+import * as memberships from './routes/memberships';
+import * as messages from './routes/messages';
+import * as rides from './routes/rides';
+import * as wallet from './routes/wallet';
+
+const DOMAINS = [accounts, area, driver, family, memberships, messages, rides, wallet];
 
 /** Each route is `({ state, body, params, query, headers }) => responseBody`. */
-export const ROUTES = {
-  ...accountRoutes,
-  ...bookingRoutes,
-  ...familyRoutes,
-  ...moneyRoutes,
-  ...rideRoutes,
-};
+export const ROUTES = Object.assign({}, ...DOMAINS.map((domain) => domain.routes));
 
 function matchRoute(routes, method, path) {
   for (const route of Object.keys(routes)) {
@@ -33,14 +32,7 @@ export function createInMemoryServer(stateOverrides) {
   const routes = { ...ROUTES };
   const sockets = new Set();
   const requests = [];
-  const state = {
-    ...createAccountState(),
-    ...createBookingState(),
-    ...createFamilyState(),
-    ...createMoneyState(),
-    ...createRideState(),
-    ...stateOverrides,
-  };
+  const state = Object.assign({}, ...DOMAINS.map((domain) => domain.createState()), stateOverrides);
 
   async function handleRequest(config) {
     const { route, params } = matchRoute(routes, config.method.toUpperCase(), config.url);

@@ -2,7 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { addDriverSync } from '../src/services/driver/driverSync';
-import { SESSION_TOKEN } from './groups/accounts';
+import { SESSION_TOKEN } from './fixtures/accounts';
 import { createInMemoryServer } from './inMemoryServer';
 import { createTestAdapters } from './testAdapters';
 

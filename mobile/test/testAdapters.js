@@ -1,10 +1,13 @@
-import { createBookingAdapters } from './groups/booking';
-import { createFamilyAdapters } from './groups/family';
-import { createMoneyAdapters } from './groups/money';
-import { createRideAdapters } from './groups/ride';
+import { apiBilling } from '../src/adapters/apiBilling';
+import { FakeCardForm } from './fakes/FakeCardForm';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { createFakeBackgroundLocation } from './fakes/fakeBackgroundLocation';
+import { createFakeLocation } from './fakes/fakeLocation';
+import { fakeMap } from './fakes/fakeMap';
+import { createFakePush } from './fakes/fakePush';
 
 /** A value with `get`, `set` and `subscribe`, for adapters that report changes. */
-export function createObservable(value) {
+function createObservable(value) {
   const listeners = new Set();
   return {
     get: () => value,
@@ -24,7 +27,9 @@ export function createTestAdapters({ server, token, isOnline, initialUrl }) {
   const onlineState = createObservable(isOnline);
   const openedUrl = createObservable(initialUrl);
   return {
-    server: server.adapter,
+    backgroundLocation: createFakeBackgroundLocation(),
+    billing: apiBilling,
+    CardForm: FakeCardForm,
     clock: { now: () => new Date(), subscribe: () => () => {} },
     connectivity: {
       setOnline: onlineState.set,
@@ -35,6 +40,7 @@ export function createTestAdapters({ server, token, isOnline, initialUrl }) {
       },
     },
     crashReporter: { captureError: jest.fn(), setUserId: jest.fn() },
+    DateTimePicker: FakeDateTimePicker,
     getDeviceLanguage: () => 'en',
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn() },
     links: {
@@ -44,14 +50,15 @@ export function createTestAdapters({ server, token, isOnline, initialUrl }) {
       openUrl: jest.fn(async () => {}),
       openSettings: jest.fn(),
     },
+    location: createFakeLocation(),
+    map: fakeMap,
+    push: createFakePush(),
+    server: server.adapter,
+    sharing: { shareText: jest.fn(), shareFile: jest.fn() },
     tokenStore: {
       read: async () => storedToken.get(),
       write: async (nextToken) => storedToken.set(nextToken),
       remove: async () => storedToken.set(null),
     },
-    ...createBookingAdapters(),
-    ...createFamilyAdapters(),
-    ...createMoneyAdapters(),
-    ...createRideAdapters(),
   };
 }

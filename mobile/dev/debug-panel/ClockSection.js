@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Chip, ErrorNotice, Row } from '../../src/components';
 import { useAdapters } from '../../src/hooks/adapters';
-import { useNow } from '../../src/hooks/useNow';
+import { useNow } from '../../src/hooks/clock';
 import { formatLongDate, formatTime } from '../../src/i18n/format';
 import { DebugSection } from './DebugSection';
 

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { ErrorNotice, ListRow, Text } from '../../src/components';
-import { useNow } from '../../src/hooks/useNow';
+import { useNow } from '../../src/hooks/clock';
 import { formatDateTime, formatReference } from '../../src/i18n/format';
 import { api } from '../../src/services/apiClient';
 import { DebugSection } from './DebugSection';

@@ -9,10 +9,10 @@ export function LoginSection({ onClose }) {
   const logins = useQuery({ queryKey: ['dev', 'logins'], queryFn: () => api.get('/dev/logins') });
   const signIn = useMutation({
     async mutationFn(login) {
-      const { token } = await api.post('/dev/sessions', login);
+      const session = await api.post('/dev/sessions', login);
       onClose();
       await endSession();
-      await startSession(token);
+      await startSession(session);
     },
   });
   return (

@@ -1,8 +1,11 @@
+import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { DateTimeSheet } from '../../src/components/DateTimeSheet';
-import { IN_VALLEY } from '../../src/i18n/format';
 import { useTheme } from '../../src/styles/theme';
+import { TIME_ZONE } from '../../src/utils/valleyTime';
+
+const IN_VALLEY = { in: tz(TIME_ZONE) };
 
 const toInputValue = (date) => format(date, "yyyy-MM-dd'T'HH:mm", IN_VALLEY);
 const parseInputValue = (text) => (text ? new Date(parseISO(text, IN_VALLEY).getTime()) : null);

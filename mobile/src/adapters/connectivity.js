@@ -9,11 +9,12 @@ export function createConnectivity(baseUrl) {
     useNativeReachability: false,
   });
   return {
-    // Both fields are null until the first probe ends, which counts as online.
     subscribe: (listener) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
+      NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+        // `isInternetReachable` is null or undefined during a probe, which changes nothing yet.
+        if (isConnected === false) listener(false);
+        else if (typeof isInternetReachable === 'boolean') listener(isInternetReachable);
+      }),
     refresh: () => NetInfo.refresh(),
   };
 }

@@ -18,7 +18,6 @@ test('reachability is probed on our own server', () => {
 
 test.each([
   [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: null }, true],
   [{ isConnected: true, isInternetReachable: false }, false],
   [{ isConnected: false, isInternetReachable: null }, false],
 ])('state %j reports online as %s', (state, expected) => {
@@ -28,4 +27,13 @@ test.each([
   NetInfo.addEventListener.mock.lastCall[0](state);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('a probe in progress does not report that the server is back', () => {
+  const listener = jest.fn();
+  createConnectivity('https://reinette.example.com').subscribe(listener);
+
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true, isInternetReachable: null });
+
+  expect(listener).not.toHaveBeenCalled();
 });

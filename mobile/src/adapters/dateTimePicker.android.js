@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { TIME_ZONE } from '../i18n/format';
+import { TIME_ZONE } from '../utils/valleyTime';
 
 /** Resolves to the picked date, or to null when the dialog is dismissed. */
 function openDialog(options) {

@@ -2,8 +2,8 @@ import NativePicker from '@react-native-community/datetimepicker';
 import { useTranslation } from 'react-i18next';
 import { DateTimeSheet } from '../components/DateTimeSheet';
 import { Column } from '../components/Layout';
-import { TIME_ZONE } from '../i18n/format';
 import { useTheme } from '../styles/theme';
+import { TIME_ZONE } from '../utils/valleyTime';
 
 // Both locales use the 24-hour clock, like the rest of the app.
 const PICKER_LOCALES = { en: 'en-GB', fr: 'fr-FR' };

@@ -1,4 +1,4 @@
-import { useNow } from '../hooks/useNow';
+import { useNow } from '../hooks/clock';
 import { formatDay } from '../i18n/format';
 import { createStyles } from '../styles/theme';
 import { Text } from './Text';

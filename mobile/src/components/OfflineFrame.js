@@ -1,30 +1,40 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../hooks/connectivity';
+import { useLayoutHeight } from '../hooks/layout';
 import { formatTime } from '../i18n/format';
 import { createStyles } from '../styles/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+const BannerHeightContext = createContext(0);
+
+/** Returns how far the offline banner has moved the screens down, in points. */
+export function useBannerHeight() {
+  return useContext(BannerHeightContext);
+}
+
 /** Shows the offline banner above every screen. The banner takes over the top safe area. */
 export function OfflineFrame({ children }) {
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const [bannerHeight, handleBannerLayout] = useLayoutHeight();
   return (
     <Column isFlexible>
-      {!isOnline && <OfflineBanner topInset={insets.top} />}
+      {!isOnline && <OfflineBanner topInset={insets.top} onLayout={handleBannerLayout} />}
       <SafeAreaInsetsContext value={isOnline ? insets : { ...insets, top: 0 }}>
-        {children}
+        <BannerHeightContext value={isOnline ? 0 : bannerHeight}>{children}</BannerHeightContext>
       </SafeAreaInsetsContext>
     </Column>
   );
 }
 
-function OfflineBanner({ topInset }) {
+function OfflineBanner({ topInset, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rideQueries = useQueryClient()
@@ -32,7 +42,7 @@ function OfflineBanner({ topInset }) {
     .findAll({ queryKey: ['rides'] });
   const savedAt = Math.max(0, ...rideQueries.map((query) => query.state.dataUpdatedAt));
   return (
-    <View role="alert" style={[styles.banner, { paddingTop: topInset }]}>
+    <View role="alert" style={[styles.banner, { paddingTop: topInset }]} onLayout={onLayout}>
       <StatusBar style="light" />
       <Row gap="sm" style={styles.content}>
         <Icon name="cloud-off" size={18} color="onPrimary" />

@@ -1,5 +1,5 @@
 import { FlatList } from 'react-native';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../hooks/pullToRefresh';
 import { createStyles } from '../styles/theme';
 import { Column } from './Layout';
 import { ErrorNotice } from './Notice';

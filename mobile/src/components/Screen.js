@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../hooks/pullToRefresh';
 import { createStyles } from '../styles/theme';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { Column } from './Layout';
 
 /**
@@ -17,7 +18,7 @@ export function Screen({ header, hero, footer, onRefresh, isScrollable = true, c
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoider style={styles.screen}>
       {header}
       {hero}
       {isScrollable ? (
@@ -38,7 +39,7 @@ export function Screen({ header, hero, footer, onRefresh, isScrollable = true, c
         </Column>
       )}
       {!hasTabBar && <View style={[{ height: insets.bottom }, footer && styles.footerInset]} />}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -65,5 +65,5 @@ export function usePairingCode(childId) {
 
 export function usePairDevice() {
   const { startSession } = useSessionActions();
-  return useMutation({ mutationFn: pairDevice, onSuccess: ({ token }) => startSession(token) });
+  return useMutation({ mutationFn: pairDevice, onSuccess: startSession });
 }

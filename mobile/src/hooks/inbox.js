@@ -8,7 +8,7 @@ import {
 } from '../services/notificationsApi';
 import { PERSISTED } from '../services/queryClient';
 import { useIsOnline } from './connectivity';
-import { usePagedQuery } from './usePagedQuery';
+import { usePagedQuery } from './pagination';
 
 const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
 

@@ -14,7 +14,7 @@ const LiveContext = createContext(null);
 export function LiveProvider({ children }) {
   const { server } = useAdapters();
   const { token } = useSession();
-  const { endSession } = useSessionActions();
+  const { expireSession } = useSessionActions();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const [isConnected, setIsConnected] = useState(false);
@@ -29,7 +29,7 @@ export function LiveProvider({ children }) {
       onEvent(event) {
         setIsConnected(true);
         if (event.type === 'resync') LIVE_DOMAINS.forEach(reloadDomain);
-        if (event.type === 'session_revoked') endSession();
+        if (event.type === 'session_revoked') expireSession();
         if (event.type.endsWith('_changed')) reloadDomain(event.type.replace('_changed', ''));
         listeners.forEach((listener) => listener(event));
       },
@@ -41,7 +41,7 @@ export function LiveProvider({ children }) {
         );
       },
     });
-  }, [endSession, isOnline, listeners, queryClient, server, token]);
+  }, [expireSession, isOnline, listeners, queryClient, server, token]);
 
   const value = useMemo(() => ({ isConnected, listeners }), [isConnected, listeners]);
   return <LiveContext value={value}>{children}</LiveContext>;

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { formatLongDate, formatTime } from '../i18n/format';
 import { cancelRide, createInvitation, fetchRidePosition } from '../services/rideStatusApi';
 import { useAdapters } from './adapters';
+import { useNow } from './clock';
 import { useIsLiveConnected, useLiveEvent } from './live';
 import { getRideKey } from './rides';
-import { useNow } from './useNow';
 
 const TRACKED_STATES = ['assigned', 'en_route', 'picked_up'];
 const POSITION_DELAY_THRESHOLD_S = 60;
 const POLLING_INTERVAL_MS = 10_000;
+// After a change of network a socket can stay open and silent. Each event restarts this timer.
+const LIVE_EVENT_TIMEOUT_MS = 30_000;
 
 /**
  * Returns `{ position, ageS, isDelayed, etaS, isServingOtherTrip }`, or `{}` while nothing is known.
@@ -29,7 +31,7 @@ export function useRideTracking(ride) {
     queryFn: async () => addReceiptTime(await fetchRidePosition(ride.id)),
     enabled: isTracked,
     staleTime: 0,
-    refetchInterval: isLiveConnected ? false : POLLING_INTERVAL_MS,
+    refetchInterval: isLiveConnected ? LIVE_EVENT_TIMEOUT_MS : POLLING_INTERVAL_MS,
   });
   useLiveEvent('position', (event) => {
     if (event.ride_id === ride.id) queryClient.setQueryData(queryKey, addReceiptTime(event));

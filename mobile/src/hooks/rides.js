@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { PERSISTED } from '../services/queryClient';
 import { fetchRide, fetchRides } from '../services/ridesApi';
-import { usePagedQuery } from './usePagedQuery';
+import { usePagedQuery } from './pagination';
 
 export const getRideKey = (rideId) => ['rides', 'detail', rideId];
 

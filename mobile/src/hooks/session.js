@@ -7,6 +7,7 @@ import {
   sendSignInCode,
   verifySignInCode,
 } from '../services/accountsApi';
+import { useAdapters } from './adapters';
 
 export const SessionActionsContext = createContext(null);
 
@@ -14,7 +15,7 @@ export function useSession() {
   return useSelector((state) => state.session);
 }
 
-/** Returns `restoreSession()`, `startSession(token)` and `endSession()`. */
+/** Returns the result of `createSessionActions`. */
 export function useSessionActions() {
   return useContext(SessionActionsContext);
 }
@@ -27,14 +28,19 @@ export function useVerifySignInCode() {
   const { startSession } = useSessionActions();
   return useMutation({
     mutationFn: verifySignInCode,
-    onSuccess: ({ token }) => startSession(token),
+    onSuccess: startSession,
   });
 }
 
 /** Needs the server, because only revoking the session stops its push notifications. */
 export function useSignOut() {
+  const { driverSync } = useAdapters();
   const { endSession } = useSessionActions();
-  return useMutation({ mutationFn: revokeSession, onSuccess: endSession });
+  return useMutation({
+    // Signing out discards a driver's queues, so they are sent first.
+    mutationFn: () => driverSync.flush().then(revokeSession),
+    onSuccess: endSession,
+  });
 }
 
 export function useDeleteAccount({ onDeleted }) {

@@ -2,8 +2,8 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { PERSISTED } from '../services/queryClient';
 import { fetchSupportMessages, sendSupportMessage } from '../services/supportApi';
-import { usePagedQuery } from './usePagedQuery';
-import { usePersistedState } from './usePersistedState';
+import { usePagedQuery } from './pagination';
+import { usePersistedState } from './persistedState';
 
 const MESSAGES_KEY = ['support', 'messages'];
 const SEND_KEY = ['support', 'send'];

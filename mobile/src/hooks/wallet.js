@@ -10,7 +10,7 @@ import {
   topUpCredit,
 } from '../services/walletApi';
 import { useAdapters } from './adapters';
-import { usePagedQuery } from './usePagedQuery';
+import { usePagedQuery } from './pagination';
 
 const MONEY_DOMAINS = ['wallet', 'membership', 'profile', 'family'];
 

@@ -1,24 +1,20 @@
 // Every time is shown in the valley's zone, whatever the zone of the phone.
-import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
-import { parseISO } from 'date-fns/parseISO';
+import { countValleyDays, getValleyTime } from '../utils/valleyTime';
 import { i18n } from '.';
-
-export const TIME_ZONE = 'Europe/Paris';
-export const IN_VALLEY = { in: tz(TIME_ZONE) };
 
 const DATE_LOCALES = { en: enGB, fr };
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 const NO_BREAK_SPACE = '\u00a0';
 
-/** `value` is a Date, a timestamp, an ISO instant, or an ISO date that is local to the valley. */
-function formatInValley(value, pattern) {
-  const date = typeof value === 'string' ? parseISO(value, IN_VALLEY) : value;
-  return format(date, pattern, { ...IN_VALLEY, locale: DATE_LOCALES[i18n.language] });
+/** `value` is any argument of `getValleyTime`. */
+function formatDate(value, pattern) {
+  return format(getValleyTime(value).day, pattern, { locale: DATE_LOCALES[i18n.language] });
 }
+
+const padNumber = (value) => String(value).padStart(2, '0');
 
 function formatDecimal(value, fractionDigits) {
   const text = value.toFixed(fractionDigits).replace('-', '−');
@@ -27,25 +23,26 @@ function formatDecimal(value, fractionDigits) {
 
 /** "17:30" */
 export function formatTime(value) {
-  return formatInValley(value, 'HH:mm');
+  const { hour, minute } = getValleyTime(value);
+  return `${padNumber(hour)}:${padNumber(minute)}`;
 }
 
 /** "1 Feb" */
 export function formatShortDate(value) {
-  return formatInValley(value, 'd MMM');
+  return formatDate(value, 'd MMM');
 }
 
 /** "1 February 2027" */
 export function formatLongDate(value) {
-  return formatInValley(value, 'd MMMM yyyy');
+  return formatDate(value, 'd MMMM yyyy');
 }
 
 /** "Today" or "Sat 16 Jan" */
 export function formatDay(instant, now) {
-  const relativeKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(instant, now, IN_VALLEY)];
+  const relativeKey = RELATIVE_DAY_KEYS[countValleyDays(now, instant)];
   if (relativeKey) return i18n.t(relativeKey);
-  const isSameYear = formatInValley(instant, 'yyyy') === formatInValley(now, 'yyyy');
-  return formatInValley(instant, isSameYear ? 'EEE d MMM' : 'd MMM yyyy');
+  const isSameYear = formatDate(instant, 'yyyy') === formatDate(now, 'yyyy');
+  return formatDate(instant, isSameYear ? 'EEE d MMM' : 'd MMM yyyy');
 }
 
 /** "Today, 17:30" or "Sat 16 Jan, 08:45" */
@@ -69,9 +66,7 @@ export function formatDistance(distanceM) {
 export function formatDuration(durationS) {
   const minutes = Math.max(1, Math.round(durationS / 60));
   const parts =
-    minutes < 60
-      ? [minutes, 'min']
-      : [Math.floor(minutes / 60), 'h', String(minutes % 60).padStart(2, '0')];
+    minutes < 60 ? [minutes, 'min'] : [Math.floor(minutes / 60), 'h', padNumber(minutes % 60)];
   return parts.join(NO_BREAK_SPACE);
 }
 

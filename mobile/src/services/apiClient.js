@@ -18,7 +18,7 @@ export function createApiClient({ baseUrl, transport, getToken, onError }) {
     const token = await getToken();
     config.headers['Accept-Language'] = i18n.language;
     if (token) config.headers.Authorization = `Bearer ${token}`;
-    return { ...config, token };
+    return { ...config, token, sentAtMs: Date.now() };
   });
   client.interceptors.response.use(
     (response) => response.data,

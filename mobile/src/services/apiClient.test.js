@@ -21,3 +21,15 @@ test('the error page of a proxy is not shown to the user', async () => {
 
   expect(message).toBe('Something went wrong. Please try again.');
 });
+
+test.each([
+  [15_000, 'timeout'],
+  [200, 'network'],
+])('a network error after %i ms has the code %s', async (durationMs, expectedCode) => {
+  const client = createClient(async (config) => {
+    jest.advanceTimersByTime(durationMs);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+
+  await expect(client.get('/me')).rejects.toMatchObject({ code: expectedCode });
+});

@@ -10,10 +10,15 @@ export class ApiError extends Error {
   }
 }
 
-export function convertToApiError({ code, response }) {
-  if (!response) {
-    return new ApiError({ code: TIMEOUT_CODES.includes(code) ? 'timeout' : 'network' });
-  }
+/** React Native on Android reports an elapsed timeout as a network error, so the time decides. */
+function hasTimedOut({ code, config }) {
+  if (TIMEOUT_CODES.includes(code)) return true;
+  return Boolean(config) && Date.now() - config.sentAtMs >= config.timeout;
+}
+
+export function convertToApiError(axiosError) {
+  const { response } = axiosError;
+  if (!response) return new ApiError({ code: hasTimedOut(axiosError) ? 'timeout' : 'network' });
   // A proxy's error page has none of these fields.
   const { code: refusalCode = 'unexpected', message, details } = response.data ?? {};
   return new ApiError({

@@ -28,6 +28,7 @@ export function openLiveConnection({ server, token, onEvent, onDisconnect }) {
   connect();
   return () => {
     clearTimeout(reconnectTimer);
+    socket.onmessage = null;
     socket.onclose = null;
     socket.close();
   };

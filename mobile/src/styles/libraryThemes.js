@@ -11,8 +11,6 @@ export function buildPaperTheme({ colors, isDark }) {
       background: colors.page,
       surface: colors.card,
       onSurface: colors.text,
-      inverseSurface: colors.banner,
-      inverseOnSurface: colors.onPrimary,
     },
   };
 }

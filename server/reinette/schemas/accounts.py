@@ -25,6 +25,7 @@ class VerifyRequest(RequestModel):
 
 class SessionResponse(ResponseModel):
     token: str
+    user_id: UUID
     is_profile_complete: bool
 
 

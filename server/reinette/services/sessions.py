@@ -48,7 +48,9 @@ def create_session(context: AppContext, session: AsyncSession, profile: Profile)
         "exp": datetime.now(UTC) + lifetime,
     }
     token = jwt.encode(claims, context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
-    return SessionResponse(token=token, is_profile_complete=profile.is_profile_complete)
+    return SessionResponse(
+        token=token, user_id=profile.id, is_profile_complete=profile.is_profile_complete
+    )
 
 
 @lru_cache(VERIFIED_TOKEN_CACHE_SIZE)

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useBookRide, usePendingBooking } from '../../hooks/booking';
+import { useOpenBookedRide } from '../../hooks/bookingNavigation';
 import { useIsOnline } from '../../hooks/connectivity';
-import { useOpenBookedRide } from '../../hooks/useOpenBookedRide';
 import { formatPrice } from '../../i18n/format';
 import { createStyles } from '../../styles/theme';
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useArea } from '../../hooks/area';
 import { useDraft, useDraftActions } from '../../hooks/bookingDraft';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/clock';
 import { formatDateTime, formatLongDate } from '../../i18n/format';
 import { isSamePoint } from '../../utils/geometry';
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../hooks/adapters';
-import { useCurrentPoint } from '../../hooks/useCurrentPoint';
+import { useCurrentPoint } from '../../hooks/location';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';

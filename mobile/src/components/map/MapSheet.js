@@ -3,7 +3,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { useLayoutHeight } from '../../hooks/layout';
 import { createStyles } from '../../styles/theme';
 import { Column } from '../Layout';
 

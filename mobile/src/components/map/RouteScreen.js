@@ -4,7 +4,7 @@ import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { useLayoutHeight } from '../../hooks/layout';
 import { createStyles, useTheme } from '../../styles/theme';
 import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/clock';
 import { formatDateTime, formatPrice } from '../../i18n/format';
 import { Card, Column, Row } from '../Layout';
 import { RideStateBadge } from '../RideStateBadge';

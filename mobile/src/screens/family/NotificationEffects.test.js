@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildProfile } from '../../../test/groups/accounts';
-import { PUSH_TOKEN, createTestPush } from '../../../test/groups/family';
+import { PUSH_TOKEN, createFakePush } from '../../../test/fakes/fakePush';
+import { buildProfile } from '../../../test/fixtures/accounts';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const REPLY_DATA = { kind: 'support_replied', user_id: buildProfile().id };
 
 async function renderWithPush(pushOptions, options) {
-  const push = createTestPush(pushOptions);
+  const push = createFakePush(pushOptions);
   const app = await renderApp({ adapters: { push }, ...options });
   await advanceTime(100);
   return { ...app, push };

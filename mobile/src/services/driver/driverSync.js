@@ -15,6 +15,7 @@ export function createDriverSync({ backgroundLocation, clock, server, tokenStore
   const client = createApiClient({ ...server, getToken: tokenStore.read });
   const actionQueue = createActionQueue(client);
   const positionQueue = createPositionQueue(client);
+  const noticeStore = createPersistedStore('driver.notices', { dismissedRideIds: [] });
   let lastTimestampMs = -Infinity;
 
   // Location updates are the only wake-up of a locked phone. They therefore continue, unrecorded,
@@ -24,9 +25,16 @@ export function createDriverSync({ backgroundLocation, clock, server, tokenStore
     if (!isBusy) await backgroundLocation.stop();
   }
 
+  /** Stops the location updates and keeps both queues, which need a session to be sent. */
+  async function suspend() {
+    await positionQueue.setTrip(null);
+    await backgroundLocation.stop();
+  }
+
   async function flush() {
-    await Promise.all([actionQueue.flush(), positionQueue.flush()]);
-    await stopUpdatesIfIdle();
+    const errors = await Promise.all([actionQueue.flush(), positionQueue.flush()]);
+    if (errors.some((error) => error?.status === 401)) await suspend();
+    else await stopUpdatesIfIdle();
   }
 
   async function handlePositions(positions) {
@@ -52,8 +60,12 @@ export function createDriverSync({ backgroundLocation, clock, server, tokenStore
   return {
     actionQueue,
     positionQueue,
-    noticeStore: createPersistedStore('driver.notices', { dismissedRideIds: [] }),
+    noticeStore,
     flush,
+    suspend,
+    /** Discards everything that belongs to the driver, in memory and in storage. */
+    reset: () =>
+      Promise.all([actionQueue.store.reset(), positionQueue.store.reset(), noticeStore.reset()]),
 
     async submitActions(actions) {
       await actionQueue.addActions(actions);

@@ -101,12 +101,29 @@ test('updates stop when the server says that the trip has ended', async () => {
   expect(backgroundLocation.isStarted).toBe(false);
 });
 
-test('updates stop after sign-out', async () => {
+test('updates stop when the session has expired', async () => {
   server.refuseOnce(POSITION_ROUTE, 401, 'unauthenticated', 'Please sign in again.');
 
   await emitPositions(1);
 
   expect(backgroundLocation.isStarted).toBe(false);
+});
+
+describe('an action refused because the session has expired', () => {
+  beforeEach(async () => {
+    server.refuseOnce(ACTION_ROUTE, 401, 'unauthenticated', 'Please sign in again.');
+    await submitAction('drop_off');
+  });
+
+  test('is sent in the next session', async () => {
+    await driverSync.flush();
+
+    expect(server.state.receivedActions).toMatchObject([{ kind: 'drop_off' }]);
+  });
+
+  test('does not keep the updates running', () => {
+    expect(backgroundLocation.isStarted).toBe(false);
+  });
 });
 
 test('queued actions are replayed once, in order, with their original time', async () => {

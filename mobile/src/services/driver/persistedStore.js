@@ -28,6 +28,10 @@ export function createPersistedStore(storageKey, initialState) {
       setState({ ...state, ...getChanges(state) });
       await AsyncStorage.setItem(storageKey, JSON.stringify(state));
     },
+    async reset() {
+      setState(initialState);
+      await AsyncStorage.removeItem(storageKey);
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

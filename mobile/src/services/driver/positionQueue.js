@@ -6,8 +6,8 @@ import { catchRefusal, createQueueFlush } from './queueFlush';
 const MAX_QUEUE_LENGTH = 1080;
 // The server's limit for one request.
 const MAX_BATCH_SIZE = 200;
-// The driver has signed out, has been deactivated or has lost the vehicle.
-const ACCESS_REFUSAL_CODES = ['unauthenticated', 'forbidden', 'not_found'];
+// The driver has lost the role or the vehicle.
+const ACCESS_REFUSAL_CODES = ['forbidden', 'not_found'];
 
 /** Holds the trip being tracked, as `{ id, vehicleId }`, and its positions until they are sent. */
 export function createPositionQueue(client) {

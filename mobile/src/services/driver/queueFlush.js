@@ -1,8 +1,12 @@
 import { isOutcomeUnknown } from '../apiError';
 
+// An expired session and a rate limit: the same request succeeds later.
+const TEMPORARY_REFUSAL_STATUSES = [401, 429];
+
 /**
  * Returns `flush()`, which calls `sendNext` until it resolves to false. A request that may succeed
- * later ends the run, and stays queued for the next one. Concurrent calls share one run.
+ * later ends the run, and stays queued for the next one. Concurrent calls share one run,
+ * which resolves to the `ApiError` that ended it, or to null.
  */
 export function createQueueFlush(sendNext) {
   let currentRun = null;
@@ -10,8 +14,10 @@ export function createQueueFlush(sendNext) {
   async function sendAll() {
     try {
       while (await sendNext());
+      return null;
     } catch (error) {
       if (error.name !== 'ApiError') throw error;
+      return error;
     } finally {
       currentRun = null;
     }
@@ -25,7 +31,7 @@ export async function catchRefusal(request) {
   try {
     return { response: await request };
   } catch (error) {
-    if (isOutcomeUnknown(error) || error.status === 429) throw error;
+    if (isOutcomeUnknown(error) || TEMPORARY_REFUSAL_STATUSES.includes(error.status)) throw error;
     return { refusal: error };
   }
 }

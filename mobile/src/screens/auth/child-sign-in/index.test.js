@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildProfile } from '../../../../test/groups/accounts';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import { renderApp } from '../../../../test/renderApp';
 
 async function enterCode(code) {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SESSION_TOKEN, SIGN_IN_CODE, buildProfile } from '../../../../test/groups/accounts';
+import { SESSION_TOKEN, SIGN_IN_CODE, buildProfile } from '../../../../test/fixtures/accounts';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
 async function requestCode(user, email = 'camille@example.com') {

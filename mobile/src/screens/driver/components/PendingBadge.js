@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components';
+import { useNow } from '../../../hooks/clock';
 import { useIsOnline } from '../../../hooks/connectivity';
 import { useQueuedActions } from '../../../hooks/driver';
-import { useNow } from '../../../hooks/useNow';
 
 // Online, an action is usually sent sooner than this, and the badge would only flash.
 const MIN_PENDING_MS = 3000;

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { createFakeBackgroundLocation } from '../../../../test/fakes/fakeBackgroundLocation';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import { CHANTEMERLE } from '../../../../test/fixtures/area';
 import {
   buildCancelledRide,
@@ -8,7 +9,6 @@ import {
   buildPartnerRide,
   buildTrip,
 } from '../../../../test/fixtures/driver';
-import { buildProfile } from '../../../../test/groups/accounts';
 import { advanceTime, renderApp, restartApp } from '../../../../test/renderApp';
 import { ACTION_GUARD_MS } from './hooks/useGuardedAction';
 

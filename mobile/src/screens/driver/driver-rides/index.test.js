@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import {
   buildCancelledRide,
   buildDriverRide,
   buildPartnerRide,
   buildTrip,
 } from '../../../../test/fixtures/driver';
-import { buildProfile } from '../../../../test/groups/accounts';
 import { renderApp } from '../../../../test/renderApp';
 
 function renderRides(state) {

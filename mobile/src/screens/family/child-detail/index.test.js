@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildChild } from '../../../../test/groups/family';
+import { buildChild } from '../../../../test/fixtures/family';
 import { advanceTime, navigateTo, renderApp } from '../../../../test/renderApp';
 
 const CHILD_ROUTE = '/family/children/{child_id}';

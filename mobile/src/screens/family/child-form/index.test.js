@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildChild } from '../../../../test/groups/family';
+import { buildChild } from '../../../../test/fixtures/family';
 import { navigateTo, renderApp } from '../../../../test/renderApp';
 
 async function fillForm() {

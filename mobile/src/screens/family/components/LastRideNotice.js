@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
+import { useNow } from '../../../hooks/clock';
 import { useRideTracking } from '../../../hooks/rideStatus';
-import { useNow } from '../../../hooks/useNow';
 import { formatDateTime, formatTime } from '../../../i18n/format';
 
 const STATE_APPEARANCES = {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildChild, buildChildRide } from '../../../../test/groups/family';
+import { buildChild, buildChildRide } from '../../../../test/fixtures/family';
 import { renderApp, restartApp } from '../../../../test/renderApp';
 
 const route = ['Family'];

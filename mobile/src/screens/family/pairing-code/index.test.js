@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildChild } from '../../../../test/groups/family';
+import { buildChild } from '../../../../test/fixtures/family';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
 async function renderCode(overrides) {

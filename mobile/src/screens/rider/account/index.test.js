@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { buildProfile } from '../../../../test/groups/accounts';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
 const renderAccount = (options) =>

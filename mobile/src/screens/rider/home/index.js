@@ -6,7 +6,7 @@ import { RouteFields } from '../../../components/booking/RouteFields';
 import { AreaMap } from '../../../components/map/AreaMap';
 import { LocateButton } from '../../../components/map/LocateButton';
 import { useIsOnline } from '../../../hooks/connectivity';
-import { useLayoutHeight } from '../../../hooks/useLayoutHeight';
+import { useLayoutHeight } from '../../../hooks/layout';
 import { HomeHero } from './components/HomeHero';
 import { NextRideCard } from './components/NextRideCard';
 import { RecentRoutes } from './components/RecentRoutes';

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { findButton, getLastBody, pressButton } from '../../../../test/bookingSteps';
 import { createFakeLocation } from '../../../../test/fakes/fakeLocation';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import { BRIANCON_STATION, CHANTEMERLE } from '../../../../test/fixtures/area';
+import { buildChild } from '../../../../test/fixtures/family';
 import { buildMembership, buildMembershipStatus } from '../../../../test/fixtures/money';
 import { buildPastRide, buildRide } from '../../../../test/fixtures/rides';
-import { buildProfile } from '../../../../test/groups/accounts';
-import { buildChild } from '../../../../test/groups/family';
 import { NOW, renderApp, restartApp } from '../../../../test/renderApp';
 
 const NEAR_CHANTEMERLE = { lat: 44.935, lng: 6.5873 };

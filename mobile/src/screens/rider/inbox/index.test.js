@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildNotification } from '../../../../test/groups/family';
+import { buildNotification } from '../../../../test/fixtures/messages';
 import { advanceTime, navigateTo, renderApp, restartApp } from '../../../../test/renderApp';
 
 const ARRIVAL_TEXT = buildNotification().body;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Header, QueryState, Screen, SkeletonCards } from '../../../components';
 import { useInvitation } from '../../../hooks/booking';
+import { useStartBooking } from '../../../hooks/bookingNavigation';
 import { useIsOnline } from '../../../hooks/connectivity';
-import { useStartBooking } from '../../../hooks/useStartBooking';
 import { InvitationCard } from './components/InvitationCard';
 
 const UNKNOWN_TOKEN_CODES = ['not_found', 'invalid_request'];

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { findButton, getLastBody, pressButton } from '../../../../test/bookingSteps';
+import { SIGN_IN_CODE } from '../../../../test/fixtures/accounts';
 import { buildInvitation } from '../../../../test/fixtures/quotes';
 import { buildRide } from '../../../../test/fixtures/rides';
-import { SIGN_IN_CODE } from '../../../../test/groups/accounts';
 import { createInMemoryServer } from '../../../../test/inMemoryServer';
 import { renderApp } from '../../../../test/renderApp';
 

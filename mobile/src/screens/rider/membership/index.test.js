@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import {
   PAYMENT_ID,
   buildMembership,
   buildMembershipStatus,
 } from '../../../../test/fixtures/money';
-import { buildProfile } from '../../../../test/groups/accounts';
 import { renderApp } from '../../../../test/renderApp';
 
 const CHILD_ID = '00000000-0000-4000-8000-000000000002';

@@ -7,9 +7,9 @@ import {
   renderPaymentConfirm,
   renderRideOptions,
 } from '../../../../test/bookingSteps';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import { buildQuote } from '../../../../test/fixtures/quotes';
 import { buildPrice } from '../../../../test/fixtures/rides';
-import { buildProfile } from '../../../../test/groups/accounts';
 import { advanceTime, restartApp } from '../../../../test/renderApp';
 import { navigationRef } from '../../../navigation/navigationRef';
 

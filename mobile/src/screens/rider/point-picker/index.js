@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoider } from '../../../components/KeyboardAvoider';
 import { AreaMap } from '../../../components/map/AreaMap';
 import { LocateButton } from '../../../components/map/LocateButton';
 import { MapSheet } from '../../../components/map/MapSheet';
-import { useLayoutHeight } from '../../../hooks/useLayoutHeight';
+import { useLayoutHeight } from '../../../hooks/layout';
 import { ConfirmRow } from './components/ConfirmRow';
 import { PickerIntroduction } from './components/PickerIntroduction';
 import { PointDetails } from './components/PointDetails';
@@ -22,7 +23,7 @@ export function PointPickerScreen({ route }) {
   const [sheetHeight, setSheetHeight] = useState(0);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoider style={styles.screen}>
       <View
         style={[styles.map, picker.isSearching && styles.hidden]}
         accessibilityElementsHidden={picker.isSearching}
@@ -58,6 +59,6 @@ export function PointPickerScreen({ route }) {
           {picker.point ? <PointDetails picker={picker} /> : <PickerIntroduction picker={picker} />}
         </MapSheet>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildPastRide, buildRide } from '../../../../test/fixtures/rides';
-import { INVITATION_MESSAGE, RECEIPT_BYTES, buildRidePosition } from '../../../../test/groups/ride';
+import { RECEIPT_BYTES } from '../../../../test/fixtures/money';
+import {
+  buildPastRide,
+  buildRide,
+  INVITATION_MESSAGE,
+  buildRidePosition,
+} from '../../../../test/fixtures/rides';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 import { navigationRef } from '../../../navigation/navigationRef';
 
@@ -116,9 +121,20 @@ describe('tracking', () => {
     expect(await screen.findByText('Arriving in 2 min')).toBeOnTheScreen();
   });
 
-  test('"Position delayed." appears by itself after 61 s without a message', async () => {
+  test('the position is polled when an open WebSocket is silent for 30 s', async () => {
     const { server } = await renderTrackedRide();
     await publishPosition(server);
+
+    server.state.ridePosition.eta_s = 600;
+    await advanceTime(30_000);
+
+    expect(await screen.findByText('Arriving in 10 min')).toBeOnTheScreen();
+  });
+
+  test('"Position delayed." appears by itself after 61 s without a message', async () => {
+    const { server, adapters } = await renderTrackedRide();
+    await publishPosition(server);
+    await act(async () => adapters.connectivity.setOnline(false));
 
     await advanceTime(59_000);
     expect(screen.queryByText('Position delayed.')).toBeNull();

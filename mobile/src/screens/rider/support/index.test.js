@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildNotification, buildSupportMessage } from '../../../../test/groups/family';
+import { buildNotification, buildSupportMessage } from '../../../../test/fixtures/messages';
 import { advanceTime, navigateTo, renderApp, restartApp } from '../../../../test/renderApp';
 
 const SEND_ROUTE = 'POST /support/messages';

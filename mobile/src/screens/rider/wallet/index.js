@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Column, EmptyState, Header, PagedList, Screen, Text } from '../../../components';
+import { useNow } from '../../../hooks/clock';
 import { useIsOnline } from '../../../hooks/connectivity';
 import { useProfileQuery } from '../../../hooks/profile';
-import { useNow } from '../../../hooks/useNow';
 import { useCreditEntries } from '../../../hooks/wallet';
 import { BalanceCard } from './components/BalanceCard';
 import { CreditEntryRow } from './components/CreditEntryRow';

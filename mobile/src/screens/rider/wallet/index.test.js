@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildProfile } from '../../../../test/fixtures/accounts';
 import { buildCreditEntry } from '../../../../test/fixtures/money';
-import { buildProfile } from '../../../../test/groups/accounts';
 import { renderApp } from '../../../../test/renderApp';
 
 const ROUTE = ['Wallet'];

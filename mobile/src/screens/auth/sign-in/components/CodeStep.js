@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, CodeInput, Column, ErrorNotice } from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
 import { useIsOnline } from '../../../../hooks/connectivity';
-import { useNow } from '../../../../hooks/useNow';
 import { AuthLayout } from '../../AuthLayout';
 import { CODE_LENGTH } from '../hooks/useSignInFlow';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Column, Notice, Row, Text } from '../../../../components';
 import { CodeStrip } from '../../../../components/CodeStrip';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatDateTime, formatTime } from '../../../../i18n/format';
 import { createStyles } from '../../../../styles/theme';
 import { LoadChips } from '../../components/LoadChips';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
 import { useIsOnline } from '../../../../hooks/connectivity';
-import { useNow } from '../../../../hooks/useNow';
 import { POSITION_INTERVAL_MS } from '../../../../services/driver/driverSync';
 
 const MAX_POSITION_AGE_MS = 6 * POSITION_INTERVAL_MS;

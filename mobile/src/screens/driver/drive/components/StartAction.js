@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
 import { useBackgroundPermission } from '../../../../hooks/driver';
-import { useNow } from '../../../../hooks/useNow';
 import { formatDuration } from '../../../../i18n/format';
 
 // A start cannot be undone, so one this far ahead of the pickup needs a confirmation.

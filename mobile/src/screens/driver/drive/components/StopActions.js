@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '../../../../components';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatTime } from '../../../../i18n/format';
 import { calculateNoShowTime } from '../../../../services/driver/tripProgress';
 import { ActionPair } from '../../components/ActionPair';

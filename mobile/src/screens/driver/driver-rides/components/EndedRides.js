@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, RideStateBadge, Text } from '../../../../components';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatDateTime } from '../../../../i18n/format';
 
 export function EndedRides({ rides }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Row, Text } from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
 import { useSubmitDriverAction } from '../../../../hooks/driver';
-import { useNow } from '../../../../hooks/useNow';
 import { formatDateTime } from '../../../../i18n/format';
 import { LoadChips } from '../../components/LoadChips';
 import { DeclineSheet, OfferActions } from '../../components/OfferActions';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorNotice, QueryState, SkeletonCards, Text } from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
 import { useIsOnline } from '../../../../hooks/connectivity';
 import { usePairingCode } from '../../../../hooks/family';
-import { useNow } from '../../../../hooks/useNow';
 import { formatTime } from '../../../../i18n/format';
 import { createStyles } from '../../../../styles/theme';
 

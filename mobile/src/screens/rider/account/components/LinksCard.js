@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, ListRow, Text } from '../../../../components';
 import { useUnreadCount } from '../../../../hooks/inbox';
 import { formatPrice } from '../../../../i18n/format';
-import { isAdultCustomer } from '../../../../services/roles';
+import { isAdultCustomer } from '../../../../utils/roles';
 
 export function LinksCard({ profile }) {
   const { t } = useTranslation();

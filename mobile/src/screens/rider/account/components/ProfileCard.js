@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, Card, Column, IconButton, Row, Text } from '../../../../components';
-import { isAdultCustomer } from '../../../../services/roles';
+import { isAdultCustomer } from '../../../../utils/roles';
 
 export function ProfileCard({ profile }) {
   const { t } = useTranslation();

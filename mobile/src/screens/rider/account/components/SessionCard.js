@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ConfirmSheet, ListRow, useToast } from '../../../../components';
 import { useDeleteAccount, useSignOut } from '../../../../hooks/session';
-import { isAdultCustomer } from '../../../../services/roles';
+import { isAdultCustomer } from '../../../../utils/roles';
 
 export function SessionCard({ role }) {
   const { t } = useTranslation();

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { getHours } from 'date-fns/getHours';
 import { useTranslation } from 'react-i18next';
 import { Column, Hero, Icon, Row, Text, Touchable } from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
 import { useMembershipStatus } from '../../../../hooks/membership';
 import { useProfile } from '../../../../hooks/profile';
-import { useNow } from '../../../../hooks/useNow';
-import { formatPrice, IN_VALLEY } from '../../../../i18n/format';
+import { formatPrice } from '../../../../i18n/format';
 import { createStyles } from '../../../../styles/theme';
+import { getValleyTime } from '../../../../utils/valleyTime';
 import { InboxButton } from './InboxButton';
 
 const CARD_OVERLAP = 44;
 
 function getDayPeriod(now) {
-  const hour = getHours(now, IN_VALLEY);
+  const { hour } = getValleyTime(now);
   if (hour >= 18 || hour < 5) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
 }

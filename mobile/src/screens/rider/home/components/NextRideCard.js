@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, RideStateBadge, Row, Text, Touchable } from '../../../../components';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatDateTime } from '../../../../i18n/format';
 import { createStyles, useForegroundColor } from '../../../../styles/theme';
 import { isRideInProgress } from '../hooks/useRideInProgress';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '../../../../components';
+import { useStartBooking } from '../../../../hooks/bookingNavigation';
 import { useRideList } from '../../../../hooks/rides';
-import { useStartBooking } from '../../../../hooks/useStartBooking';
 import { createStyles } from '../../../../styles/theme';
 
 const MAX_ROUTE_COUNT = 3;

@@ -2,8 +2,8 @@ import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/n
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useArea } from '../../../../hooks/area';
 import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
+import { useCurrentPoint } from '../../../../hooks/location';
 import { useRideList } from '../../../../hooks/rides';
-import { useCurrentPoint } from '../../../../hooks/useCurrentPoint';
 import { useDefaultPickup } from './useDefaultPickup';
 import { useRideInProgress } from './useRideInProgress';
 

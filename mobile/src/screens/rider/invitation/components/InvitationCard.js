@@ -9,7 +9,7 @@ import {
   RouteStrip,
   Text,
 } from '../../../../components';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatDateTime } from '../../../../i18n/format';
 
 const STATUS_APPEARANCES = {

@@ -3,7 +3,7 @@ import { Button, ErrorNotice, Sheet, Text, useToast } from '../../../../componen
 import { PayerPicker } from '../../../../components/payments/PayerPicker';
 import { useIsOnline } from '../../../../hooks/connectivity';
 import { usePurchasePlan } from '../../../../hooks/membership';
-import { usePayerSelection } from '../../../../hooks/usePayerSelection';
+import { usePayerSelection } from '../../../../hooks/payerSelection';
 import { formatLongDate, formatPrice, formatShortDate } from '../../../../i18n/format';
 
 export function PurchaseSheet({ plan, childId, onClose }) {

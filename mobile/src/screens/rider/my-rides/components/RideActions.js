@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../../components';
 import { ReceiptButton } from '../../../../components/rides/ReceiptButton';
+import { useStartBooking } from '../../../../hooks/bookingNavigation';
 import { useIsOnline } from '../../../../hooks/connectivity';
-import { useStartBooking } from '../../../../hooks/useStartBooking';
 import { createStyles } from '../../../../styles/theme';
 
 export function RideActions({ ride }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Row, RouteStrip, Text } from '../../../../components';
 import { describeLoad } from '../../../../components/rides/describeLoad';
 import { useDraft } from '../../../../hooks/bookingDraft';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatDateTime, formatTime } from '../../../../i18n/format';
 import { hasTransportNumber } from '../../../../services/bookingRequests';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useBookRide, usePendingBooking, useRideQuote } from '../../../../hooks/booking';
 import { useDraft } from '../../../../hooks/bookingDraft';
+import { useOpenBookedRide } from '../../../../hooks/bookingNavigation';
 import { useIsOnline } from '../../../../hooks/connectivity';
-import { useOpenBookedRide } from '../../../../hooks/useOpenBookedRide';
-import { usePayerSelection } from '../../../../hooks/usePayerSelection';
+import { usePayerSelection } from '../../../../hooks/payerSelection';
 import { isOutcomeUnknown } from '../../../../services/apiError';
 import { buildBookingRequest, isSharedBooking } from '../../../../services/bookingRequests';
 

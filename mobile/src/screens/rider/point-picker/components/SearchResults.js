@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Divider, EmptyState, QueryState } from '../../../../components';
 import { MIN_SEARCH_LENGTH, useLocationSearch } from '../../../../hooks/area';
-import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
+import { useDebouncedValue } from '../../../../hooks/debounce';
 import { createStyles } from '../../../../styles/theme';
 import { LocationRow, SearchResultRow } from './LocationRow';
 import { LocationSkeleton } from './LocationSkeleton';

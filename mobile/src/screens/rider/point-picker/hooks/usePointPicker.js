@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { getOverviewBounds } from '../../../../components/map/camera';
 import { useArea, useSurroundings } from '../../../../hooks/area';
 import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
-import { getNextBookingRoute } from '../../../../hooks/useStartBooking';
+import { getNextBookingRoute } from '../../../../hooks/bookingNavigation';
 import { isSamePoint, toPoint } from '../../../../utils/geometry';
 import { convertNamedLocation, listCandidates } from '../../../../utils/rideLocations';
 

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Column, Icon, Row, Text } from '../../../../components';
 import { useAdapters } from '../../../../hooks/adapters';
 import { useDraft, useDraftActions } from '../../../../hooks/bookingDraft';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatDateTime, formatDuration, formatTime } from '../../../../i18n/format';
 import { createStyles } from '../../../../styles/theme';
 

@@ -1,10 +1,8 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Row, Skeleton, Text, Touchable } from '../../../../components';
 import { useDraftActions } from '../../../../hooks/bookingDraft';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import {
-  IN_VALLEY,
   formatDistance,
   formatDuration,
   formatPrice,
@@ -12,6 +10,7 @@ import {
   formatTime,
 } from '../../../../i18n/format';
 import { createStyles } from '../../../../styles/theme';
+import { countValleyDays } from '../../../../utils/valleyTime';
 
 const SERVICE_ICONS = {
   private: 'airport-shuttle',
@@ -34,7 +33,7 @@ export function ServiceTiles({ quote, selectedOption }) {
       return t('booking.options.startsOn', { date: formatShortDate(option.start_date) });
     }
     if (option.opens_at) {
-      const isToday = isSameDay(option.opens_at, now, IN_VALLEY);
+      const isToday = countValleyDays(now, option.opens_at) === 0;
       return t(isToday ? 'booking.options.opensAt' : 'booking.options.opensOn', {
         date: formatShortDate(option.opens_at),
         time: formatTime(option.opens_at),

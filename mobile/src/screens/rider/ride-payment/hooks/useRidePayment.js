@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { usePayForRide } from '../../../../hooks/booking';
 import { useIsOnline } from '../../../../hooks/connectivity';
+import { usePayerSelection } from '../../../../hooks/payerSelection';
 import { useRide } from '../../../../hooks/rides';
-import { usePayerSelection } from '../../../../hooks/usePayerSelection';
 
 export function useRidePayment(rideId) {
   const navigation = useNavigation();

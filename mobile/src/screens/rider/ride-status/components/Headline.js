@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Column, RideStateBadge, Row, Text } from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
 import { useProfile } from '../../../../hooks/profile';
-import { useNow } from '../../../../hooks/useNow';
 import { createStyles } from '../../../../styles/theme';
 import { describeRide } from '../describeRide';
 

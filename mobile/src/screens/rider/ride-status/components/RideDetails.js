@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Divider, ListRow, Text } from '../../../../components';
 import { PriceBreakdown } from '../../../../components/rides/PriceBreakdown';
 import { describeLoad } from '../../../../components/rides/describeLoad';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import {
   formatDateTime,
   formatDistance,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Text } from '../../../../components';
-import { useNow } from '../../../../hooks/useNow';
+import { useNow } from '../../../../hooks/clock';
 import { formatDateTime } from '../../../../i18n/format';
 import { createStyles } from '../../../../styles/theme';
 

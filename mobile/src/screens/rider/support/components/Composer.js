@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { Badge, IconButton, Row } from '../../../../components';
-import { usePersistedState } from '../../../../hooks/usePersistedState';
+import { usePersistedState } from '../../../../hooks/persistedState';
 import { formatReference } from '../../../../i18n/format';
 import { createStyles, useTheme } from '../../../../styles/theme';
 

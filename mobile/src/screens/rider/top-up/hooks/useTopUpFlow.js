@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/connectivity';
-import { usePayerSelection } from '../../../../hooks/usePayerSelection';
+import { usePayerSelection } from '../../../../hooks/payerSelection';
 import { usePendingTopUpCents, useTopUp, useWallet } from '../../../../hooks/wallet';
 import { formatPrice } from '../../../../i18n/format';
 

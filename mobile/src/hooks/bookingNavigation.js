@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDraftActions } from './bookingDraft';
 import { useProfile } from './profile';
 
@@ -59,5 +59,18 @@ export function useStartBooking() {
         isShared: true,
         invitationToken,
       }),
+  };
+}
+
+/** Returns `openBookedRide(ride)`, which leaves the booking flow and clears its draft. */
+export function useOpenBookedRide() {
+  const navigation = useNavigation();
+  const { startDraft } = useDraftActions();
+  return function openBookedRide(ride) {
+    const params = { rideId: ride.id };
+    navigation.dispatch(StackActions.popTo('Tabs'));
+    navigation.navigate('RideStatus', params);
+    if (ride.state === 'requested') navigation.navigate('RidePayment', params);
+    startDraft();
   };
 }
