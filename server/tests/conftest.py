@@ -14,6 +14,7 @@ from reinette.database import Database
 from reinette.migration import migrate_database
 from reinette.models.accounts import Role
 from tests.factories.accounts import create_user
+from tests.factories.family import create_parent
 from tests.live_server import serve_app
 
 # A Thursday in school term, 10:00 in the valley.
@@ -87,3 +88,8 @@ async def rider(context):
 @pytest.fixture
 async def operator(context):
     return await create_user(context, Role.OPERATOR, name="Hélène Roux")
+
+
+@pytest.fixture
+async def parent(context):
+    return await create_parent(context)

@@ -10,11 +10,6 @@ from tests.factories.payments import add_credit, get_credit_cents
 
 
 @pytest.fixture
-async def parent(context):
-    return await create_parent(context)
-
-
-@pytest.fixture
 async def child(context, parent):
     return await create_child(context, parent)
 

@@ -43,11 +43,6 @@ BODIES_BY_ROUTE = {
 
 
 @pytest.fixture
-async def parent(context):
-    return await create_parent(context)
-
-
-@pytest.fixture
 async def call_route(client, context, parent):
     await create_vehicle(context)
     child = await create_child(context, parent)

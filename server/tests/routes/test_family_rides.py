@@ -4,15 +4,10 @@ from datetime import timedelta
 import pytest
 
 from tests.factories.driver import book_assigned_ride, cancel_as_rider
-from tests.factories.family import create_child, create_parent
+from tests.factories.family import create_child
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import add_credit
 from tests.factories.rides import book_ride, build_booking_body
-
-
-@pytest.fixture
-async def parent(context):
-    return await create_parent(context)
 
 
 @pytest.fixture

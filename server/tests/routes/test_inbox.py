@@ -1,14 +1,7 @@
-import pytest
-
 from reinette.language import Language
 from reinette.models.notifications import NotificationKind
 from tests.factories.family import create_notification, create_parent, list_inbox
 from tests.live_server import connect_live, wait_for_event
-
-
-@pytest.fixture
-async def parent(context):
-    return await create_parent(context)
 
 
 async def create_support_notification(context, user):

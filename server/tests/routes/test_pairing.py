@@ -5,13 +5,8 @@ from sqlmodel import select
 
 from reinette.models.family import PairingCode
 from reinette.services.pairing import PAIR_CLIENT_LIMIT
-from tests.factories.family import create_child, create_parent
+from tests.factories.family import create_child
 from tests.live_server import connect_live, wait_for_event
-
-
-@pytest.fixture
-async def parent(context):
-    return await create_parent(context)
 
 
 @pytest.fixture

@@ -6,14 +6,8 @@ from reinette.services.outbox import deliver_due_notifications
 from tests.factories.family import (
     create_child,
     create_notification,
-    create_parent,
     register_push_token,
 )
-
-
-@pytest.fixture
-async def parent(context):
-    return await create_parent(context)
 
 
 @pytest.fixture
