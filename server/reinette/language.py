@@ -30,7 +30,7 @@ def parse_accept_language(header: str | None) -> Language:
 
 def format_price(amount_cents: int, language: Language) -> str:
     amount = f"{amount_cents / 100:.2f}"
-    return f"{amount.replace('.', ',') if language is Language.FR else amount} €"
+    return f"{amount.replace('.', ',') if language is Language.FR else amount}\N{NO-BREAK SPACE}€"
 
 
 def format_local_time(instant: datetime) -> str:

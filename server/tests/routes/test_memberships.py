@@ -146,7 +146,7 @@ async def test_low_credit_reports_the_shortfall(client, context, rider):
 
     assert response.json() == {
         "code": "credit_low",
-        "message": "Not enough credit: 2.00 € more is needed.",
+        "message": "Not enough credit: 2.00\xa0€ more is needed.",
         "details": {"shortfall_cents": 200},
     }
 

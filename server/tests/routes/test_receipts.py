@@ -50,10 +50,10 @@ async def test_receipt_states_the_issuer_the_breakdown_and_vat(client, context, 
         "Transferts du Briançonnais",
         "SIRET 12345678900012",
         f"Transfer {ride.reference}",
-        "Fare 19.14 €",
-        "Membership discount -5.74 €",
-        "VAT at 10% 1.22 €",
-        "Total including VAT 13.40 €",
+        "Fare 19.14\xa0€",
+        "Membership discount -5.74\xa0€",
+        "VAT at 10% 1.22\xa0€",
+        "Total including VAT 13.40\xa0€",
         "Paid with: Card ending in 4242",
     ]
     assert [line for line in expected_lines if line not in page] == []
@@ -66,7 +66,7 @@ async def test_cancellation_fee_has_a_receipt(client, context, rider):
 
     [page] = extract_pdf_pages(await get_ride_receipt(client, rider, ride))
 
-    assert "Cancellation fee 9.57 €" in page
+    assert "Cancellation fee 9.57\xa0€" in page
 
 
 async def test_free_cancellation_has_no_receipt(client, context, rider):
@@ -94,7 +94,7 @@ async def test_receipt_is_in_the_language_of_the_customer(client, context):
 
     [page] = extract_pdf_pages(await get_new_plan_receipt(client, customer))
 
-    assert "Total TTC 12,00 €" in page
+    assert "Total TTC 12,00\xa0€" in page
 
 
 @pytest.mark.parametrize(
@@ -134,7 +134,7 @@ async def test_refund_adds_a_credit_note(client, context, rider, operator):
 
     _, credit_note = extract_pdf_pages(await get_ride_receipt(client, rider, ride))
 
-    assert "Refund of receipt 2027-000001 -5.50 €" in credit_note
+    assert "Refund of receipt 2027-000001 -5.50\xa0€" in credit_note
 
 
 async def test_parallel_sales_get_consecutive_numbers(client, context, operator):

@@ -29,11 +29,6 @@ async def driver(context):
 
 
 @pytest.fixture
-async def parent(context):
-    return await create_parent(context)
-
-
-@pytest.fixture
 async def child(context, parent):
     child = await create_child(context, parent)
     await add_credit(context, child, 2000)
@@ -93,7 +88,7 @@ async def test_parent_hears_of_booking(context, parent, child, list_bodies):
 
     assert await list_bodies(parent, "child_booked") == [
         f"Léa rides from {ride.pickup_label} to {ride.dropoff_label} on 14 Jan at 12:00, "
-        "for 19.14 €."
+        "for 19.14\xa0€."
     ]
 
 
@@ -183,7 +178,7 @@ async def test_repeated_refusals_for_low_credit_notify_parent_once(
         await post_booking(client, context, child)
 
     assert await list_bodies(parent, "child_credit_low") == [
-        "Léa tried to book a ride and is 4.14 € short."
+        "Léa tried to book a ride and is 4.14\xa0€ short."
     ]
 
 
@@ -193,7 +188,9 @@ async def test_each_recipient_reads_own_language(context, list_bodies):
 
     await book_ride(context, parent, rider_id=child.id)
 
-    assert (await list_bodies(parent, "child_booked"))[0].endswith("14/01 à 12:00, pour 19,14 €.")
+    assert (await list_bodies(parent, "child_booked"))[0].endswith(
+        "14/01 à 12:00, pour 19,14\xa0€."
+    )
     assert (await list_bodies(child, "ride_booked"))[0].endswith("on 14 Jan at 12:00.")
 
 
@@ -216,7 +213,7 @@ async def test_rider_hears_shared_price_when_group_forms(context, rider, list_bo
 
     await book_ride(context, await create_user(context), shared=True)
 
-    assert (await list_bodies(rider, "group_formed"))[0].endswith("now costs 13.40 €.")
+    assert (await list_bodies(rider, "group_formed"))[0].endswith("now costs 13.40\xa0€.")
 
 
 async def test_rider_hears_private_price_when_partner_cancels(client, context, rider, list_bodies):
@@ -226,7 +223,7 @@ async def test_rider_hears_private_price_when_partner_cancels(client, context, r
 
     await cancel_as_rider(client, partner, partner_ride.id)
 
-    assert (await list_bodies(rider, "group_dissolved"))[0].endswith("costs 19.14 €.")
+    assert (await list_bodies(rider, "group_dissolved"))[0].endswith("costs 19.14\xa0€.")
 
 
 async def test_rider_hears_of_fallback(context, clock, rider, list_bodies):
@@ -235,7 +232,7 @@ async def test_rider_hears_of_fallback(context, clock, rider, list_bodies):
 
     await run_all_jobs(context)
 
-    assert (await list_bodies(rider, "fallback_applied"))[0].endswith("for 19.14 €.")
+    assert (await list_bodies(rider, "fallback_applied"))[0].endswith("for 19.14\xa0€.")
 
 
 async def test_rider_hears_of_failed_payment(context, rider, list_bodies):
