@@ -73,8 +73,10 @@ async def apply_refund(
     now = refund.created_at
     session.add(refund)
     if payment.purpose is PaymentPurpose.TOPUP:
+        beneficiary = await session.get_one(Profile, payment.beneficiary_id)
         entry = CreditEntry(
-            user_id=payment.beneficiary_id,
+            # The credit of a removed child has moved to the parent, who paid the top-up.
+            user_id=payment.user_id if beneficiary.deleted_at else beneficiary.id,
             kind=CreditEntryKind.TOPUP_REFUND,
             amount_cents=-refund.amount_cents,
             payment_id=payment.id,

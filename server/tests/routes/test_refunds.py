@@ -1,6 +1,7 @@
 import asyncio
 from uuid import uuid4
 
+from tests.factories.family import create_child
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import CREDIT_PAYER, add_credit, get_card_totals, get_credit_cents
 from tests.factories.purchases import (
@@ -156,3 +157,16 @@ async def test_staff_cannot_receive_credit(client, operator):
     response = await post_adjustment(client, operator, operator.id, 3000)
 
     assert response.json()["code"] == "not_found"
+
+
+async def test_topup_of_a_removed_child_is_refunded_from_the_credit_of_the_parent(
+    client, context, operator, parent
+):
+    child = await create_child(context, parent)
+    payment_id = (await post_topup(client, parent, child=child)).json()["payment_id"]
+    await client.delete(f"/family/children/{child.id}", headers=parent.headers)
+
+    await post_refund(client, operator, payment_id, 2000)
+
+    assert await get_card_totals(context) == (0, 0)
+    assert await get_credit_cents(context, parent) == 0
