@@ -77,3 +77,15 @@ test('Escape asks before it discards a typed reason', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeTruthy();
 });
+
+test('an operator completes a ride with passengers on board', async () => {
+  const { user } = renderRide(
+    { state: 'picked_up' },
+    { 'POST /operator/rides/ride-1/complete': buildRideDetail({ state: 'completed' }) },
+  );
+  await user.click(await screen.findByRole('button', { name: 'Mark as dropped off' }));
+
+  await user.click(screen.getByRole('button', { name: 'Complete the ride' }));
+
+  expect(await screen.findByText('Ride K7M2QX is completed.')).toBeTruthy();
+});

@@ -7,6 +7,7 @@ export const fetchRides = (params) => apiClient.get('/operator/rides', { params 
 export const fetchRide = (rideId) => apiClient.get(`/operator/rides/${rideId}`);
 export const cancelRide = (rideId, reason) =>
   apiClient.post(`/operator/rides/${rideId}/cancel`, { reason });
+export const completeRide = (rideId) => apiClient.post(`/operator/rides/${rideId}/complete`);
 export const fetchQuote = (request) => apiClient.post('/operator/quotes', request);
 export const bookRide = (request) => postIdempotent('/operator/rides', request);
 export const getReceiptUrl = (rideId) => `/rides/${rideId}/receipt`;

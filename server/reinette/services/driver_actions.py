@@ -12,7 +12,7 @@ from reinette.errors.driver import NoShowTooEarlyError, TripInProgressError
 from reinette.errors.ride_states import InvalidTransitionError
 from reinette.geo.area import Area
 from reinette.models.driver_actions import DriverAction, DriverActionOutcome
-from reinette.models.rides import Ride, RideEventKind
+from reinette.models.rides import Ride, RideEvent, RideEventKind
 from reinette.rules.cancellation import calculate_no_show_fee
 from reinette.rules.driver_actions import (
     ASSIGNMENT_REPLIES,
@@ -49,7 +49,7 @@ async def submit_driver_action(
             driver_id=driver_id,
             ride_id=ride_id,
             kind=request.kind,
-            outcome=determine_outcome(ride, driver_id, request.kind),
+            outcome=await determine_outcome(session, ride, driver_id, request.kind),
             # Clamped instead of refused, so that a phone with a wrong clock loses no action.
             occurred_at=min(max(request.occurred_at or now, ride.created_at), now),
             received_at=now,
@@ -78,7 +78,20 @@ async def lock_driver_ride(session: AsyncSession, driver_id: UUID, ride_id: UUID
     return ride
 
 
-def determine_outcome(ride: Ride, driver_id: UUID, kind: DriverActionKind) -> DriverActionOutcome:
+async def is_completed_by_operator(session: AsyncSession, ride: Ride) -> bool:
+    if ride.state is not RideState.COMPLETED:
+        return False
+    statement = select(RideEvent.actor_id).where(
+        RideEvent.ride_id == ride.id, RideEvent.kind == RideEventKind.COMPLETED
+    )
+    return (await session.exec(statement)).one() != ride.driver_id
+
+
+async def determine_outcome(
+    session: AsyncSession, ride: Ride, driver_id: UUID, kind: DriverActionKind
+) -> DriverActionOutcome:
+    if ride.driver_id == driver_id and await is_completed_by_operator(session, ride):
+        return DriverActionOutcome.OBSOLETE
     if ride.driver_id == driver_id and ride.state is not RideState.CANCELLED:
         return DriverActionOutcome.APPLIED
     if kind in ASSIGNMENT_REPLIES:
@@ -188,4 +201,5 @@ async def end_for_action(
         actor_id=action.driver_id,
         occurred_at=action.occurred_at,
         fee_cents=fee_cents,
+        received_at=action.received_at,
     )

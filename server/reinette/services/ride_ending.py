@@ -1,4 +1,4 @@
-"""The end of a ride, and cancellation by its rider or an operator."""
+"""The end of a ride, its cancellation, and its completion by an operator."""
 
 from datetime import datetime
 from uuid import UUID
@@ -32,11 +32,13 @@ async def end_ride(
     occurred_at: datetime,
     reason: str | None = None,
     fee_cents: int = 0,
+    received_at: datetime | None = None,
 ) -> None:
     """Move `ride` to `final_state`, free its seats and settle its payment.
 
     A completed ride costs its price, any other `fee_cents`. The caller holds the schedule lock
-    and the ride's row lock.
+    and the ride's row lock. `received_at` dates the receipt of an event that was reported late,
+    so that receipt numbers stay in date order.
     """
     ride.fee_cents, ride.payment_due_at = fee_cents, None
     await transition_ride(
@@ -46,7 +48,7 @@ async def end_ride(
     if ride.shared and final_state is RideState.CANCELLED:
         await leave_group(session, area.routing, ride, occurred_at)
     final_cents = ride.price_cents if final_state is RideState.COMPLETED else fee_cents
-    await settle_ride(session, ride, final_cents, occurred_at)
+    await settle_ride(session, ride, final_cents, received_at or occurred_at)
 
 
 async def cancel_ride(
@@ -96,4 +98,20 @@ async def cancel_ride_as_operator(
             reason=reason,
         )
         record_audit_entry(session, operator, "ride.cancelled", ride.reference, now, reason=reason)
+    return ride
+
+
+async def complete_ride_as_operator(context: AppContext, operator: Profile, ride_id: UUID) -> Ride:
+    """Record the drop-off of a `picked_up` ride whose driver cannot report it."""
+    area = await get_area(context)
+    async with context.database.begin() as session:
+        await lock_schedule(session)
+        ride = await lock_visible_ride(session, operator, ride_id)
+        if ride.state is RideState.COMPLETED:
+            return ride
+        now = context.clock.now()
+        await end_ride(
+            session, area, ride, RideState.COMPLETED, actor_id=operator.id, occurred_at=now
+        )
+        record_audit_entry(session, operator, "ride.completed", ride.reference, now)
     return ride

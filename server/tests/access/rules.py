@@ -167,6 +167,7 @@ RULES = [
         "GET /operator/rides",
         "POST /operator/rides/{ride_id}/payment",
         "POST /operator/rides/{ride_id}/cancel",
+        "POST /operator/rides/{ride_id}/complete",
         "GET /operator/clock",
         "GET /operator/customers",
         "POST /operator/customers",

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlmodel import select
 
+from reinette.models.receipts import Receipt
 from reinette.models.rides import RideEvent, RideEventKind
 from reinette.rules.driver_actions import DriverActionKind
 from reinette.services import trips
@@ -222,3 +223,16 @@ async def test_action_after_unassignment_is_conflict(context, client, clock, dri
         await trips.unassign_trip(session, ride.trip_id, actor_id=None, now=clock.now())
 
     assert (await post_action(client, driver, ride.id, "pick_up")).json() == {"outcome": "conflict"}
+
+
+async def test_receipt_of_a_queued_drop_off_is_dated_when_it_is_issued(
+    client, context, clock, driver, ride, reach_state
+):
+    await reach_state("picked_up")
+    occurred_at = clock.now()
+    clock.advance(days=1)
+
+    await post_action(client, driver, ride.id, "drop_off", occurred_at=occurred_at.isoformat())
+
+    async with context.database.read() as session:
+        assert (await session.exec(select(Receipt.issued_at))).all() == [clock.now()]

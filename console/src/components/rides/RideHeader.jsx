@@ -5,6 +5,7 @@ import { getReceiptUrl } from '../../services/ridesApi';
 import { formatDay, formatTime } from '../../utils/formatters';
 import { Button, DownloadButton, PageHeader, RideStateBadge } from '../common';
 import CancelRideDialog from './CancelRideDialog';
+import CompleteRideButton from './CompleteRideButton';
 
 const ASSIGNABLE_STATES = ['confirmed', 'assigned', 'en_route'];
 
@@ -28,6 +29,7 @@ export default function RideHeader({ ride, back }) {
           {t('cancel.submit')}
         </Button>
       )}
+      {ride.state === 'picked_up' && <CompleteRideButton ride={ride} />}
       {ASSIGNABLE_STATES.includes(ride.state) && (
         <Button icon={Split} to={`/dispatch?trip=${ride.trip_id}`}>
           {ride.state === 'confirmed' ? t('assign') : t('reassign')}

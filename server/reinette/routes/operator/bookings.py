@@ -1,4 +1,4 @@
-"""Booking for a telephone caller, and cancellation by an operator."""
+"""Booking for a telephone caller, and cancellation or completion by an operator."""
 
 from http import HTTPStatus
 from uuid import UUID
@@ -51,4 +51,13 @@ async def cancel_ride_as_operator(
     context: Context, operator: Operator, ride_id: UUID, body: OperatorCancellationRequest
 ) -> RideDetail:
     ride = await ride_ending.cancel_ride_as_operator(context, operator, ride_id, body.reason)
+    return await ride_views.build_ride_detail(context, operator, ride)
+
+
+@router.post("/rides/{ride_id}/complete")
+async def complete_ride_as_operator(
+    context: Context, operator: Operator, ride_id: UUID
+) -> RideDetail:
+    """Repeating the request changes nothing, so it takes no idempotency key."""
+    ride = await ride_ending.complete_ride_as_operator(context, operator, ride_id)
     return await ride_views.build_ride_detail(context, operator, ride)
