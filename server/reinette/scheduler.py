@@ -1,7 +1,7 @@
 """Scheduling of the sweeps in `reinette.jobs`.
 
-Every worker runs every job, so a job must be idempotent and claim its rows with
-`FOR UPDATE SKIP LOCKED`.
+Every worker runs every job, so a job must be idempotent. It either claims its rows with
+`FOR UPDATE SKIP LOCKED`, or locks and checks each one again (see `services/sweeps.py`).
 """
 
 from collections.abc import Awaitable, Callable

@@ -9,6 +9,7 @@ from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from reinette.models.accounts import Profile
 from reinette.models.rides import Ride
 from reinette.models.tariffs import ServiceCode
 from reinette.rules.matching import (
@@ -68,6 +69,17 @@ def create_shared_request(ride: Ride) -> SharedRequest:
     )
 
 
+async def has_child_with_sharing_off(session: AsyncSession, rides: list[Ride]) -> bool:
+    """A parent can turn shared rides off after a booking, which then takes no new partner."""
+    child_ids = [ride.rider_id for ride in rides if ride.parent_id]
+    if not child_ids:
+        return False
+    statement = select(Profile.id).where(
+        col(Profile.id).in_(child_ids), ~col(Profile.allows_shared_rides)
+    )
+    return (await session.exec(statement)).first() is not None
+
+
 async def load_matching_groups(
     session: AsyncSession, query: MatchQuery, now: datetime
 ) -> list[tuple[UUID, list[Ride]]]:
@@ -107,6 +119,8 @@ async def find_matches(
     """Return the matching trips that also have the seats and the time, best first."""
     matches: list[Match] = []
     for trip_id, rides in (await load_matching_groups(session, query, now))[:MAX_CHECKED_GROUPS]:
+        if await has_child_with_sharing_off(session, rides):
+            continue
         # A request for "now" leaves with the group.
         scheduled_at = query.request.scheduled_at or max(now, *(r.scheduled_at for r in rides))
         request = replace(query.request, scheduled_at=scheduled_at)

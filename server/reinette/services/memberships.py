@@ -28,6 +28,7 @@ from reinette.services.plans import get_plan_period
 from reinette.services.purchases import get_beneficiary
 from reinette.services.receipts import issue_membership_receipt
 from reinette.services.settlement import settle_payment
+from reinette.services.sweeps import process_rows
 
 # How long the app has to redeem its payment before a job does.
 REDEMPTION_DELAY = timedelta(minutes=1)
@@ -128,24 +129,27 @@ async def redeem_payment(session: AsyncSession, payment: Payment, now: datetime)
 
 async def redeem_unclaimed_payments(context: AppContext) -> None:
     """Finish the purchases whose app stopped after paying. Refund those that no longer apply."""
-    now = context.clock.now()
-    statement = (
-        select(Payment)
-        .where(col(Payment.awaits_membership), Payment.state == PaymentState.CAPTURED)
-        .where(Payment.created_at <= now - REDEMPTION_DELAY)
-        .limit(1)
-        .with_for_update(skip_locked=True, key_share=True)
+    statement = select(Payment.id).where(
+        col(Payment.awaits_membership),
+        Payment.state == PaymentState.CAPTURED,
+        Payment.created_at <= context.clock.now() - REDEMPTION_DELAY,
     )
-    while True:
-        async with context.database.begin() as session:
-            payment = (await session.exec(statement)).first()
-            if payment is None:
-                return
-            try:
-                await redeem_payment(session, payment, now)
-            except (PlanUnavailableError, MembershipActiveError):
-                payment.awaits_membership = False
-                await settle_payment(session, payment, 0, now)
+    async with context.database.read() as session:
+        payment_ids = (await session.exec(statement)).all()
+    await process_rows(context, payment_ids, redeem_unclaimed_payment)
+
+
+async def redeem_unclaimed_payment(context: AppContext, payment_id: UUID) -> None:
+    now = context.clock.now()
+    async with context.database.begin() as session:
+        payment = await lock_payment(session, payment_id)
+        if not (payment and payment.awaits_membership):
+            return
+        try:
+            await redeem_payment(session, payment, now)
+        except (PlanUnavailableError, MembershipActiveError):
+            payment.awaits_membership = False
+            await settle_payment(session, payment, 0, now)
 
 
 async def revoke_membership(session: AsyncSession, payment: Payment, now: datetime) -> None:

@@ -27,6 +27,7 @@ from reinette.services.ride_payments import (
     lock_ride_payment,
 )
 from reinette.services.shared_groups import form_group, rematch_ride
+from reinette.services.sweeps import process_rows
 from reinette.services.trips import inherit_trip_assignment, lock_schedule
 
 PAYMENT_LIMIT = RateLimit("ride_payments_per_user", max_requests=20, window=timedelta(minutes=10))
@@ -126,23 +127,22 @@ def check_payable(ride: Ride, now: datetime) -> None:
 
 async def resolve_unpaid_rides(context: AppContext) -> None:
     """Apply reconciled payment outcomes, and cancel the rides whose payment window has closed."""
-    area = await get_area(context)
     is_unpaid = col(Ride.payment_due_at).is_not(None)
     needs_update = (col(Ride.payment_status) == RidePaymentStatus.PENDING) | (
         col(Ride.payment_due_at) <= context.clock.now()
     )
     async with context.database.read() as session:
         ride_ids = (await session.exec(select(Ride.id).where(is_unpaid, needs_update))).all()
-    # One transaction for each ride, so that bookings do not wait for the whole sweep.
-    for ride_id in ride_ids:
-        async with context.database.begin() as session:
-            await lock_schedule(session)
-            ride = await lock_ride(session, ride_id)
-            await resolve_unpaid_ride(session, area, ride, context.clock.now())
+    await process_rows(context, ride_ids, resolve_unpaid_ride)
 
 
-async def resolve_unpaid_ride(session: AsyncSession, area: Area, ride: Ride, now: datetime) -> None:
-    if payment := await lock_ride_payment(session, ride):
-        await apply_payment_outcome(session, area, ride, payment, now)
-    if ride.payment_due_at and ride.payment_due_at <= now:
-        await end_ride(session, area, ride, RideState.CANCELLED, actor_id=None, occurred_at=now)
+async def resolve_unpaid_ride(context: AppContext, ride_id: UUID) -> None:
+    area = await get_area(context)
+    async with context.database.begin() as session:
+        await lock_schedule(session)
+        now = context.clock.now()
+        ride = await lock_ride(session, ride_id)
+        if payment := await lock_ride_payment(session, ride):
+            await apply_payment_outcome(session, area, ride, payment, now)
+        if ride.payment_due_at and ride.payment_due_at <= now:
+            await end_ride(session, area, ride, RideState.CANCELLED, actor_id=None, occurred_at=now)

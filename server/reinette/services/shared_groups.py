@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from reinette.context import AppContext
 from reinette.models.rides import Ride, RideEventKind
@@ -17,9 +18,11 @@ from reinette.rules.matching import FALLBACK_LEAD_TIME, calculate_fallback_time
 from reinette.rules.pricing import Price, apply_shared_discount
 from reinette.rules.ride_states import RideState
 from reinette.rules.trip_plans import Routing
-from reinette.services.matches import MatchQuery, find_matches, is_paid
+from reinette.services.matches import MatchQuery, find_matches, has_child_with_sharing_off, is_paid
+from reinette.services.ride_access import lock_ride
 from reinette.services.ride_events import record_ride_event
 from reinette.services.slots import create_ride_request
+from reinette.services.sweeps import process_rows
 from reinette.services.trips import lock_schedule, lock_trip_rides, reserve_slot
 
 REMATCHABLE_STATES = (RideState.CONFIRMED, RideState.ASSIGNED)
@@ -58,6 +61,8 @@ async def rematch_ride(session: AsyncSession, routing: Routing, ride: Ride, now:
     """Move a shared `ride` that has a trip to itself into a matching one, if any."""
     if ride.state not in REMATCHABLE_STATES or len(await lock_members(session, ride)) > 1:
         return
+    if await has_child_with_sharing_off(session, [ride]):
+        return
     query = MatchQuery(
         ride.rider_id, ride.service, create_ride_request(ride), leaving_trip_id=ride.trip_id
     )
@@ -85,17 +90,13 @@ async def leave_group(session: AsyncSession, routing: Routing, ride: Ride, now: 
     await rematch_ride(session, routing, partner, now)
 
 
-async def apply_fallbacks(context: AppContext) -> None:
-    """Make each shared ride private that has no partner at its cutoff.
-
-    A ride whose partner is still paying waits for the outcome, at most the payment window.
-    """
-    now = context.clock.now()
+def select_fallback_ride_ids(now: datetime) -> SelectOfScalar[UUID]:
+    """A ride whose partner is still paying waits for the outcome, at most the payment window."""
     partner = aliased(Ride)
     unpaid_partners = select(partner.id).where(
         partner.trip_id == Ride.trip_id, partner.state == RideState.REQUESTED
     )
-    statement = select(Ride).where(
+    return select(Ride.id).where(
         col(Ride.shared),
         col(Ride.ended_at).is_(None),
         col(Ride.shared_group_id).is_(None),
@@ -103,9 +104,21 @@ async def apply_fallbacks(context: AppContext) -> None:
         # Also excludes a ride that is unpaid itself.
         ~unpaid_partners.exists(),
     )
+
+
+async def apply_fallbacks(context: AppContext) -> None:
+    """Make each shared ride private that has no partner at its cutoff."""
+    async with context.database.read() as session:
+        ride_ids = (await session.exec(select_fallback_ride_ids(context.clock.now()))).all()
+    await process_rows(context, ride_ids, apply_fallback)
+
+
+async def apply_fallback(context: AppContext, ride_id: UUID) -> None:
+    now = context.clock.now()
     async with context.database.begin() as session:
         await lock_schedule(session)
-        for ride in await session.exec(statement.with_for_update(key_share=True, skip_locked=True)):
+        if (await session.exec(select_fallback_ride_ids(now).where(Ride.id == ride_id))).first():
+            ride = await lock_ride(session, ride_id)
             ride.shared = False
             await record_ride_event(
                 session, ride, RideEventKind.FALLBACK_APPLIED, actor_id=None, occurred_at=now

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.factories.accounts import create_user
 from tests.factories.family import create_child, create_parent
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import (
@@ -15,6 +16,7 @@ from tests.factories.rides import (
     book_ride,
     build_booking_body,
     fetch_ride_detail,
+    get_ride,
     post_booking,
     post_cancellation,
 )
@@ -26,15 +28,15 @@ async def vehicle(context):
 
 
 @pytest.fixture
-async def parent(context):
-    return await create_parent(context)
-
-
-@pytest.fixture
 async def child(context, parent):
     child = await create_child(context, parent)
     await add_credit(context, child, 2000)
     return child
+
+
+async def turn_sharing_off(client, parent, child):
+    body = {"allows_shared_rides": False}
+    await client.patch(f"/family/children/{child.id}", json=body, headers=parent.headers)
 
 
 async def test_booking_debits_the_credit_of_the_child(context, child):
@@ -153,3 +155,30 @@ async def test_other_parent_cannot_book_for_the_child(client, context, parent, c
     headers = (await create_parent(context)).build_payment_headers()
 
     assert (await client.post("/rides", json=body, headers=headers)).status_code == 404
+
+
+async def test_nobody_joins_a_booked_ride_once_the_parent_turns_sharing_off(
+    client, context, rider, parent
+):
+    await create_vehicle(context)
+    child = await create_child(context, parent, allows_shared_rides=True)
+    ride = await book_ride(context, parent, rider_id=child.id, shared=True)
+
+    await turn_sharing_off(client, parent, child)
+
+    assert (await book_ride(context, rider, shared=True)).trip_id != ride.trip_id
+
+
+async def test_ride_is_not_matched_again_once_the_parent_turns_sharing_off(
+    client, context, rider, parent
+):
+    child = await create_child(context, parent, allows_shared_rides=True)
+    ride = await book_ride(context, parent, rider_id=child.id, shared=True)
+    partner_ride = await book_ride(context, rider, shared=True, passengers=7)
+    await create_vehicle(context)
+    await book_ride(context, await create_user(context), shared=True)
+    await turn_sharing_off(client, parent, child)
+
+    await post_cancellation(client, rider, partner_ride.id)
+
+    assert (await get_ride(context, ride.id)).shared_group_id is None
