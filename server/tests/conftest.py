@@ -3,6 +3,7 @@
 from datetime import UTC, datetime
 
 import httpx
+import hypothesis
 import pytest
 
 from dev.clock import FrozenClock
@@ -19,6 +20,9 @@ from tests.live_server import serve_app
 
 # A Thursday in school term, 10:00 in the valley.
 START_TIME = datetime(2027, 1, 14, 9, 0, tzinfo=UTC)
+
+hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")

@@ -19,7 +19,7 @@ import { useFilters } from '../hooks/useFilters';
 import { useCompany, usePaymentList, usePaymentOverview } from '../hooks/usePayments';
 import { PAYMENT_EXPORT_URL } from '../services/paymentsApi';
 
-const FILTER_NAMES = ['search', 'purpose', 'from_date', 'to_date', 'has_failed_operation'];
+const FILTER_NAMES = ['q', 'purpose', 'from_date', 'to_date', 'has_failed_operation'];
 const PURPOSES = ['ride', 'topup', 'plan'];
 
 export default function PaymentsPage() {
@@ -63,7 +63,7 @@ export default function PaymentsPage() {
       )}
       <PaymentStats overview={overview} />
       <FilterBar filters={filters}>
-        <SearchFilter filters={filters} name="search" label={t('search')} />
+        <SearchFilter filters={filters} label={t('search')} />
         <SelectFilter
           filters={filters}
           name="purpose"

@@ -9,8 +9,7 @@ from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlmodel import Field
 
 from reinette.models.base import Table, create_enum_type
-
-MAX_DISCOUNT_PCT = 30
+from reinette.rules.pricing import MAX_MEMBER_DISCOUNT_PCT
 
 
 class PlanCode(StrEnum):
@@ -27,7 +26,9 @@ class Plan(Table, table=True):
     __tablename__ = "plan"
     __table_args__ = (
         CheckConstraint("price_cents > 0", name="price_positive"),
-        CheckConstraint(f"discount_pct BETWEEN 1 AND {MAX_DISCOUNT_PCT}", name="discount_in_range"),
+        CheckConstraint(
+            f"discount_pct BETWEEN 1 AND {MAX_MEMBER_DISCOUNT_PCT}", name="discount_in_range"
+        ),
         CheckConstraint("code = 'month' OR (starts <= ends) IS TRUE", name="season_has_dates"),
     )
 

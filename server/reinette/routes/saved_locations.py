@@ -13,7 +13,7 @@ from reinette.schemas.ride_locations import (
 )
 from reinette.services import saved_locations
 
-router = APIRouter(prefix="/me/locations", tags=["saved locations"])
+router = APIRouter(prefix="/me/locations", tags=["locations"])
 
 
 @router.get("")

@@ -1,6 +1,7 @@
 """VAT, and the text of receipts."""
 
 from reinette.language import LocalizedText
+from reinette.rules.pricing import divide_half_up
 
 BASIS_POINTS = 10_000
 
@@ -26,6 +27,5 @@ CREDIT = LocalizedText(en="Reinette credit", fr="Crédit Reinette")
 
 def calculate_included_vat(total_cents: int, vat_rate_bp: int) -> int:
     """Return the VAT within `total_cents`, rounded half away from zero."""
-    divisor = BASIS_POINTS + vat_rate_bp
-    vat_cents = (2 * abs(total_cents) * vat_rate_bp + divisor) // (2 * divisor)
+    vat_cents = divide_half_up(abs(total_cents) * vat_rate_bp, BASIS_POINTS + vat_rate_bp)
     return vat_cents if total_cents >= 0 else -vat_cents

@@ -32,6 +32,7 @@ NEXT_STATES: dict[RideState, set[RideState]] = {
 }
 
 OPEN_STATES = tuple(state for state in RideState if NEXT_STATES[state])
+STARTED_STATES = (RideState.EN_ROUTE, RideState.PICKED_UP)
 TRACKED_STATES = (RideState.ASSIGNED, RideState.EN_ROUTE, RideState.PICKED_UP)
 
 

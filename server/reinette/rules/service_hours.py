@@ -1,12 +1,11 @@
 """Weekly service hours, on the wall clock of the valley."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, time
 from functools import lru_cache
 from typing import NamedTuple
 
 from reinette.clock import to_local_date, to_utc_instant
-
-ONE_DAY = timedelta(days=1)
+from reinette.rules.calendar import ONE_DAY, list_dates
 
 
 class WeeklyShift(NamedTuple):
@@ -47,9 +46,7 @@ def list_off_duty_periods_between(
     shifts: tuple[WeeklyShift, ...], first_date: date, last_date: date
 ) -> tuple[Period, ...]:
     # Starts one day early, because that day's night shift may run into `first_date`.
-    dates = [
-        first_date + offset * ONE_DAY for offset in range(-1, (last_date - first_date).days + 1)
-    ]
+    dates = list_dates(first_date - ONE_DAY, last_date)
     shift_periods = sorted(
         create_shift_period(shift, local_date)
         for local_date in dates

@@ -8,12 +8,11 @@ from typing import Protocol
 from uuid import UUID
 
 from reinette.geo.points import Point
-from reinette.rules.ride_states import RideState
+from reinette.rules.ride_states import STARTED_STATES, RideState
 
 POSITION_DELAY_THRESHOLD_S = 60
 # An estimate for a later pickup would only repeat its planned time.
 ETA_HORIZON = timedelta(hours=2)
-STARTED_STATES = (RideState.EN_ROUTE, RideState.PICKED_UP)
 
 
 class TrackedRide(Protocol):

@@ -6,7 +6,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from reinette.models.memberships import MAX_DISCOUNT_PCT, GiftStatus, PlanCode
+from reinette.models.memberships import GiftStatus, PlanCode
+from reinette.rules.pricing import MAX_MEMBER_DISCOUNT_PCT
 from reinette.schemas.base import PageQuery, RequestModel, ResponseModel
 from reinette.schemas.payments import Payer
 
@@ -69,7 +70,7 @@ class MembershipStatus(ResponseModel):
 
 class PlanUpdate(RequestModel):
     price_cents: PlanPrice
-    discount_pct: int = Field(ge=1, le=MAX_DISCOUNT_PCT)
+    discount_pct: int = Field(ge=1, le=MAX_MEMBER_DISCOUNT_PCT)
     is_on_sale: bool
     starts: date | None = None
     ends: date | None = None

@@ -7,15 +7,15 @@ from pydantic import Field
 from reinette.models.memberships import PlanCode
 from reinette.models.payments import PaymentPurpose
 from reinette.schemas.base import PageQuery, Reason, RequestModel, ResponseModel
-from reinette.schemas.list_filters import DateRangeFilter
+from reinette.schemas.list_filters import DateRangeFilter, SearchFilter
 from reinette.schemas.payments import PaymentSummary
 
 MAX_REFUND_CENTS = 1_000_000
 
 
-class PaymentFilter(DateRangeFilter):
-    # A ride reference, or part of a customer's name, e-mail or phone number.
-    search: str = Field(default="", max_length=80)
+class PaymentFilter(SearchFilter, DateRangeFilter):
+    """`q` is a ride reference, or part of a customer's name, e-mail or phone number."""
+
     purpose: PaymentPurpose | None = None
     # Only the payments with a gateway call that the provider refused.
     has_failed_operation: bool = False

@@ -10,10 +10,10 @@ from reinette.errors.accounts import (
     AccountHasUnfinishedPaymentError,
 )
 from reinette.services.anonymization import anonymize_profile
-from reinette.services.child_removal import has_open_ride
 from reinette.services.children import list_own_children
 from reinette.services.credit import lock_profiles
 from reinette.services.payments import has_unfinished_payment
+from reinette.services.riders import has_open_ride
 from reinette.services.trips import lock_schedule
 
 

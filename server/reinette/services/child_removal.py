@@ -2,18 +2,14 @@
 
 from uuid import UUID
 
-from sqlmodel import col, select
-from sqlmodel.ext.asyncio.session import AsyncSession
-
 from reinette.context import AppContext
 from reinette.errors.family import ChildHasOpenRidesError
 from reinette.models.accounts import Profile, Role
-from reinette.models.rides import Ride
-from reinette.rules.ride_states import OPEN_STATES
 from reinette.services.anonymization import anonymize_profile
 from reinette.services.children import get_own_child, list_own_children
 from reinette.services.credit import lock_profiles, transfer_credit
 from reinette.services.pairing import revoke_child_access
+from reinette.services.riders import has_open_ride
 from reinette.services.trips import lock_schedule
 
 
@@ -32,8 +28,3 @@ async def remove_child(context: AppContext, user: Profile, child_id: UUID) -> No
         await anonymize_profile(session, child, now)
         if not await list_own_children(session, parent.id):
             parent.role = Role.RIDER
-
-
-async def has_open_ride(session: AsyncSession, rider_id: UUID) -> bool:
-    statement = select(Ride.id).where(Ride.rider_id == rider_id, col(Ride.state).in_(OPEN_STATES))
-    return (await session.exec(statement.limit(1))).first() is not None

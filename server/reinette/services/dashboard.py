@@ -15,7 +15,7 @@ from reinette.models.fleet import Vehicle
 from reinette.models.receipts import Company, Receipt
 from reinette.models.rides import Ride
 from reinette.models.tariffs import ServiceCode
-from reinette.rules.ride_states import RideState
+from reinette.rules.ride_states import STARTED_STATES, RideState
 from reinette.schemas.dashboard import DashboardResponse, DayFigures, SetupWarning
 from reinette.schemas.list_filters import DateRangeFilter
 from reinette.services.calendar import get_calendar
@@ -23,7 +23,6 @@ from reinette.services.list_filters import build_date_condition
 
 DAY_COUNT = 14
 UNCOUNTED_STATES = (RideState.REQUESTED, RideState.CANCELLED)
-IN_PROGRESS_STATES = (RideState.EN_ROUTE, RideState.PICKED_UP)
 
 
 async def get_dashboard(context: AppContext) -> DashboardResponse:
@@ -32,7 +31,7 @@ async def get_dashboard(context: AppContext) -> DashboardResponse:
         col(Ride.scheduled_at), DateRangeFilter(from_date=today, to_date=today)
     )
     today_statement = select(Ride.state, Ride.service, Ride.scheduled_at).where(is_today)
-    in_progress_statement = select(func.count()).where(col(Ride.state).in_(IN_PROGRESS_STATES))
+    in_progress_statement = select(func.count()).where(col(Ride.state).in_(STARTED_STATES))
     async with context.database.read() as session:
         days = await list_day_figures(session, today)
         today_rides = (await session.exec(today_statement)).all()

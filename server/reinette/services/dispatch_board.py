@@ -15,11 +15,12 @@ from reinette.models.fleet import Trip, Vehicle
 from reinette.models.rides import Ride
 from reinette.models.tracking import LatestVehiclePosition
 from reinette.rules.assignment import suggest_vehicle
+from reinette.rules.calendar import ONE_DAY
 from reinette.rules.delays import DELAY_HORIZON
 from reinette.rules.night_service import is_service_evening
 from reinette.rules.ride_states import RideState
 from reinette.rules.scheduling import EPOCH, RETURN_TO_BASE_AFTER, BlockKind, VehicleSchedule
-from reinette.rules.service_hours import ONE_DAY, Period
+from reinette.rules.service_hours import Period
 from reinette.rules.trip_plans import Routing
 from reinette.schemas.dispatch import (
     BoardPeriod,

@@ -14,7 +14,7 @@ from reinette.rules.assignment import (
     AssignmentOption,
     is_assignment_due,
 )
-from reinette.rules.ride_states import RideState
+from reinette.rules.ride_states import STARTED_STATES, RideState
 from reinette.rules.scheduling import ONE_MINUTE, VehicleSchedule
 from reinette.rules.tracking import POSITION_DELAY_THRESHOLD_S
 from reinette.rules.trip_plans import TripPlan
@@ -24,7 +24,6 @@ NEAR_PICKUP_TIME = timedelta(minutes=30)
 ACCEPTANCE_DEADLINE = timedelta(minutes=20)
 DRIVER_CONFLICT_LIFETIME = timedelta(hours=2)
 MAX_DRIVER_CONFLICT_COUNT = 20
-MOVING_STATES = (RideState.EN_ROUTE, RideState.PICKED_UP)
 
 
 def create_warning(
@@ -47,7 +46,7 @@ def create_warning(
 
 
 def is_in_progress(trip: TripSummary) -> bool:
-    return any(ride.state in MOVING_STATES for ride in trip.rides)
+    return any(ride.state in STARTED_STATES for ride in trip.rides)
 
 
 def find_unassigned_warning(

@@ -20,8 +20,7 @@ from reinette.rules.driver_actions import (
     DriverActionKind,
     calculate_no_show_time,
 )
-from reinette.rules.ride_states import RideState
-from reinette.rules.tracking import STARTED_STATES
+from reinette.rules.ride_states import STARTED_STATES, RideState
 from reinette.schemas.driver import DriverActionRequest
 from reinette.services.area import get_area
 from reinette.services.ride_ending import end_ride

@@ -1,13 +1,13 @@
 """Conditions that hold between trips, rides and vehicles in every committed state."""
 
-from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-MAX_VIOLATIONS_PER_CHECK = 100
+from reinette.services.invariants import list_violations
+
 OPEN_RIDE = "ride.ended_at IS NULL"
 
 # Each query selects the id of the rows that violate the invariant.
-QUERIES_BY_DESCRIPTION = {
+QUERIES_BY_MESSAGE = {
     "trip {} overlaps another trip of its vehicle": """
         SELECT trip.id FROM trip JOIN trip AS other ON other.vehicle_id = trip.vehicle_id
         WHERE trip.closed_at IS NULL AND other.closed_at IS NULL AND trip.id < other.id
@@ -39,9 +39,4 @@ QUERIES_BY_DESCRIPTION = {
 
 
 async def find_fleet_violations(session: AsyncSession) -> list[str]:
-    connection = await session.connection()
-    violations = []
-    for description, query in QUERIES_BY_DESCRIPTION.items():
-        row_ids = await connection.scalars(text(f"{query} LIMIT {MAX_VIOLATIONS_PER_CHECK}"))
-        violations += [description.format(row_id) for row_id in row_ids]
-    return violations
+    return await list_violations(session, QUERIES_BY_MESSAGE)

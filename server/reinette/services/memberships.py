@@ -18,7 +18,7 @@ from reinette.models.accounts import Profile
 from reinette.models.memberships import GiftStatus, Membership, Plan
 from reinette.models.payments import Payment, PaymentState
 from reinette.models.rides import Ride
-from reinette.rules.memberships import Period
+from reinette.rules.memberships import PlanPeriod
 from reinette.rules.ride_states import RideState
 from reinette.schemas.memberships import MembershipRequest, MembershipResponse, MembershipStatus
 from reinette.services.credit import lock_profiles
@@ -66,14 +66,14 @@ async def get_membership_status(
     )
 
 
-def get_paid_period(payment: Payment, plan: Plan) -> Period:
+def get_paid_period(payment: Payment, plan: Plan) -> PlanPeriod:
     period = get_plan_period(plan, to_local_date(payment.created_at))
     if period is None:
         raise PlanUnavailableError
     return period
 
 
-async def check_period_is_free(session: AsyncSession, user_id: UUID, period: Period) -> None:
+async def check_period_is_free(session: AsyncSession, user_id: UUID, period: PlanPeriod) -> None:
     for membership in await list_memberships(session, user_id):
         is_overlapping = membership.starts <= period.ends and period.starts <= membership.ends
         if is_overlapping and not membership.revoked_at:

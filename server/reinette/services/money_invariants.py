@@ -1,12 +1,11 @@
 """The invariants of money that span several tables, which no constraint can enforce."""
 
-from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-MAX_REPORTED_ROWS = 100
+from reinette.services.invariants import list_violations
 
 # Each query selects the rows that violate its invariant; the first column fills the message.
-VIOLATION_QUERIES = {
+QUERIES_BY_MESSAGE = {
     "profile {}: credit_cents differs from the sum of its ledger": """
         SELECT profile.id FROM profile LEFT JOIN credit_entry ON user_id = profile.id
         GROUP BY profile.id HAVING credit_cents <> coalesce(sum(amount_cents), 0)
@@ -77,10 +76,4 @@ VIOLATION_QUERIES = {
 
 
 async def find_money_violations(session: AsyncSession) -> list[str]:
-    """Return one message per violation. Each check is one statement, so load does not skew it."""
-    connection = await session.connection()
-    return [
-        message.format(value)
-        for message, query in VIOLATION_QUERIES.items()
-        for value in await connection.scalars(text(f"{query} LIMIT {MAX_REPORTED_ROWS}"))
-    ]
+    return await list_violations(session, QUERIES_BY_MESSAGE)

@@ -16,9 +16,9 @@ from reinette.rules.pairing_codes import generate_pairing_code, normalize_pairin
 from reinette.schemas.accounts import SessionResponse
 from reinette.schemas.family import PairingCodeResponse
 from reinette.services.children import get_own_child, publish_family_changed
+from reinette.services.code_signing import sign_code
 from reinette.services.rate_limits import RateLimit, enforce_rate_limit
 from reinette.services.sessions import create_session, revoke_user_sessions
-from reinette.services.sign_in import sign_code
 
 PAIRING_CODE_LIFETIME = timedelta(minutes=15)
 ISSUE_LIMIT = RateLimit("pairing_code_per_parent", max_requests=30, window=timedelta(minutes=10))

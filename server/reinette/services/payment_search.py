@@ -23,6 +23,7 @@ from reinette.schemas.operator_payments import (
 from reinette.services.list_filters import build_date_condition, build_profile_condition
 from reinette.services.pagination import SortKey, fetch_page
 from reinette.services.refunds import get_refundable_cents
+from reinette.services.ride_search import find_ride_id_by_reference
 
 SORT_COLUMNS = (col(Payment.created_at), col(Payment.id))
 
@@ -49,8 +50,8 @@ async def build_payment_statement(
     statement: Select[*tuple[Any, ...]] = Select(
         Payment, CUSTOMER_NAME, RIDE_REFERENCE, RECEIPT_NUMBER, extra_column
     )
-    if filters.search:
-        statement = statement.where(await build_search_condition(session, filters.search))
+    if filters.q:
+        statement = statement.where(await build_search_condition(session, filters.q))
     if filters.purpose:
         statement = statement.where(Payment.purpose == filters.purpose)
     if filters.has_failed_operation:
@@ -58,11 +59,10 @@ async def build_payment_statement(
     return statement.where(build_date_condition(col(Payment.created_at), filters))
 
 
-async def build_search_condition(session: AsyncSession, search: str) -> ColumnElement[bool]:
-    reference = search.replace(" ", "").upper()
-    if ride_id := (await session.exec(select(Ride.id).where(Ride.reference == reference))).first():
+async def build_search_condition(session: AsyncSession, text: str) -> ColumnElement[bool]:
+    if ride_id := await find_ride_id_by_reference(session, text):
         return col(Payment.ride_id) == ride_id
-    return col(Payment.user_id).in_(select(Profile.id).where(build_profile_condition(search)))
+    return col(Payment.user_id).in_(select(Profile.id).where(build_profile_condition(text)))
 
 
 async def list_payments(context: AppContext, query: PaymentQuery) -> Page[OperatorPayment]:

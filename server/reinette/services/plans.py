@@ -10,13 +10,13 @@ from reinette.context import AppContext
 from reinette.errors.base import InvalidRequestError
 from reinette.models.accounts import Profile
 from reinette.models.memberships import GiftStatus, Membership, Plan, PlanCode
-from reinette.rules.memberships import Period, calculate_plan_period
+from reinette.rules.memberships import PlanPeriod, calculate_plan_period
 from reinette.schemas.memberships import MembershipOverview, PlanOffer, PlanResponse, PlanUpdate
 from reinette.services.audit import record_audit_entry
 
 
-def get_plan_period(plan: Plan, purchase_date: date) -> Period | None:
-    season = Period(plan.starts, plan.ends) if plan.starts and plan.ends else None
+def get_plan_period(plan: Plan, purchase_date: date) -> PlanPeriod | None:
+    season = PlanPeriod(plan.starts, plan.ends) if plan.starts and plan.ends else None
     return calculate_plan_period(purchase_date, season)
 
 

@@ -54,6 +54,11 @@ async def record_ride_event(
         ride_id=ride.id, kind=kind, actor_id=actor_id, reason=reason, occurred_at=occurred_at
     )
     session.add(event)
+    publish_ride_changed(session, ride)
+    await notify_ride_event(session, ride, event)
+
+
+def publish_ride_changed(session: AsyncSession, ride: Ride) -> None:
     publish_live_event(
         session,
         {"type": "rides_changed", "ride_id": ride.id},
@@ -62,4 +67,3 @@ async def record_ride_event(
     )
     if ride.parent_id:
         publish_live_event(session, {"type": "family_changed"}, user_ids=[ride.parent_id])
-    await notify_ride_event(session, ride, event)

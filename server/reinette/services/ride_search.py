@@ -75,11 +75,16 @@ async def build_conditions(session: AsyncSession, filters: RideFilter) -> list[C
     return conditions
 
 
+async def find_ride_id_by_reference(session: AsyncSession, text: str) -> UUID | None:
+    """Ignore case and spaces, which a reference has when it is dictated."""
+    reference = text.replace(" ", "").upper()
+    return (await session.exec(select(Ride.id).where(Ride.reference == reference))).first()
+
+
 async def build_text_condition(session: AsyncSession, text: str) -> ColumnElement[bool]:
     """Resolve `text` first: with one OR across both tables, PostgreSQL would scan every ride."""
-    is_reference = col(Ride.reference) == text.upper()
-    if (await session.exec(select(Ride.id).where(is_reference))).first():
-        return is_reference
+    if ride_id := await find_ride_id_by_reference(session, text):
+        return col(Ride.id) == ride_id
 
     is_matching_rider = build_profile_condition(text)
     statement = select(Profile.id).where(is_matching_rider).limit(MAX_LISTED_RIDER_COUNT + 1)

@@ -2,10 +2,12 @@
 
 from uuid import UUID
 
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from reinette.errors.base import InvalidRequestError, NotFoundError
 from reinette.models.accounts import Profile, Role
+from reinette.models.rides import Ride
 from reinette.services.children import get_own_child
 
 RIDING_ROLES = (Role.RIDER, Role.PARENT, Role.CHILD)
@@ -27,3 +29,8 @@ async def get_caller(session: AsyncSession, rider_id: UUID | None) -> Profile:
     if caller is None or caller.role not in RIDING_ROLES or not caller.is_active:
         raise NotFoundError
     return caller
+
+
+async def has_open_ride(session: AsyncSession, rider_id: UUID) -> bool:
+    statement = select(Ride.id).where(Ride.rider_id == rider_id, col(Ride.ended_at).is_(None))
+    return (await session.exec(statement.limit(1))).first() is not None

@@ -1,7 +1,6 @@
 """Sign-in and sign-up by e-mailed code."""
 
 import asyncio
-import hmac
 import logging
 import secrets
 from collections.abc import Sequence
@@ -22,6 +21,7 @@ from reinette.gateways.mail import Mail, MailDeliveryError
 from reinette.language import Language, LocalizedText
 from reinette.models.accounts import Profile, Role, SignInCode
 from reinette.schemas.accounts import SessionResponse
+from reinette.services.code_signing import sign_code
 from reinette.services.mail import send_mail
 from reinette.services.rate_limits import RateLimit, enforce_rate_limit
 from reinette.services.sessions import create_session
@@ -97,12 +97,6 @@ async def delete_expired_codes(context: AppContext) -> None:
     is_expired = col(SignInCode.expires_at) <= context.clock.now()
     async with context.database.begin() as session:
         await session.exec(delete(SignInCode).where(is_expired))
-
-
-def sign_code(context: AppContext, email: str, code: str) -> str:
-    """Key `code` with the server secret: six digits alone can be enumerated from a leaked hash."""
-    secret = context.settings.secret_key.get_secret_value()
-    return hmac.new(secret.encode(), f"{email}:{code}".encode(), "sha256").hexdigest()
 
 
 def has_match(codes: Sequence[SignInCode], signed_code: str) -> bool:

@@ -12,12 +12,10 @@ from reinette.geo.points import Point
 from reinette.models.fleet import Trip, Vehicle
 from reinette.models.rides import Ride
 from reinette.rules.ride_states import OPEN_STATES, RideState
-from reinette.rules.trip_plans import RideRequest, StopTimes, TripPlan, create_trip_plan
+from reinette.rules.trip_plans import StopTimes, TripPlan, create_trip_plan
 from reinette.services.live_events import publish_live_event
-from reinette.services.ride_events import transition_ride
-from reinette.services.slots import Slot, create_ride_request, find_join_slot, find_slot
-
-__all__ = ["RideRequest", "Slot", "create_ride_request", "find_join_slot", "find_slot"]
+from reinette.services.ride_events import publish_ride_changed, transition_ride
+from reinette.services.slots import Slot, create_ride_request
 
 # A frozen or unreachable worker would otherwise keep the lock, and stop all bookings. Waiters
 # outlast it, and still answer within the app's 15 s request timeout.
@@ -87,11 +85,7 @@ def set_stop_times(session: AsyncSession, ride: Ride, stops: StopTimes) -> None:
     """Move the stops of an existing `ride`, and tell everyone who follows it."""
     if stops != get_stop_times(ride):
         ride.planned_pickup_at, ride.planned_dropoff_at = stops
-        publish_live_event(
-            session,
-            {"type": "rides_changed", "ride_id": ride.id},
-            user_ids=[ride.rider_id, ride.parent_id, ride.driver_id],
-        )
+        publish_ride_changed(session, ride)
 
 
 async def reserve_slot(session: AsyncSession, slot: Slot, ride: Ride, now: datetime) -> None:

@@ -1,11 +1,13 @@
 from dev.vehicle_simulator import prepare_trip
-from tests.factories.driver import cancel_as_rider, get_ride_detail
+from tests.factories.driver import cancel_as_rider
 from tests.factories.fleet import create_vehicle
-from tests.factories.rides import book_ride
+from tests.factories.rides import book_ride, fetch_ride_detail
 
 
 async def list_timeline_kinds(client, rider, ride):
-    return [entry["kind"] for entry in (await get_ride_detail(client, rider, ride.id))["timeline"]]
+    return [
+        entry["kind"] for entry in (await fetch_ride_detail(client, rider, ride.id))["timeline"]
+    ]
 
 
 async def test_confirmed_ride_is_driven_to_completion(context, client, rider):

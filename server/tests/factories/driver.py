@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.factories.fleet import assign_ride
-from tests.factories.rides import book_ride
+from tests.factories.rides import book_ride, fetch_ride_detail, post_cancellation
 
 
 async def post_action(client, driver, ride_id, kind, **fields):
@@ -30,17 +30,11 @@ async def book_assigned_ride(context, rider, **fields):
     return await assign_ride(context, ride.id)
 
 
-async def get_ride_detail(client, user, ride_id):
-    return (await client.get(f"/rides/{ride_id}", headers=user.headers)).json()
-
-
 async def get_ride_position(client, user, ride_id):
     return (await client.get(f"/rides/{ride_id}/position", headers=user.headers)).json()
 
 
 async def cancel_as_rider(client, rider, ride_id):
-    fee_cents = (await get_ride_detail(client, rider, ride_id))["cancellation_fee_cents"]
-    response = await client.post(
-        f"/rides/{ride_id}/cancel", json={"expected_fee_cents": fee_cents}, headers=rider.headers
-    )
+    fee_cents = (await fetch_ride_detail(client, rider, ride_id))["cancellation_fee_cents"]
+    response = await post_cancellation(client, rider, ride_id, fee_cents)
     assert response.json()["state"] == "cancelled"

@@ -36,7 +36,7 @@ def get_distance_m(routing, origin, destination):
     return routing.get_leg(build_point(*origin), build_point(*destination)).distance_m
 
 
-def approximate(value):
+def approximate_value(value):
     return pytest.approx(value, rel=0.005)
 
 
@@ -51,7 +51,9 @@ def test_leg_to_same_point_is_zero(build_routing):
 
 
 def test_distance_to_road_is_added(build_routing):
-    assert get_distance_m(build_routing(STRAIGHT_ROAD), (0, 0), (500, 300)) == approximate(800)
+    assert get_distance_m(build_routing(STRAIGHT_ROAD), (0, 0), (500, 300)) == approximate_value(
+        800
+    )
 
 
 def test_roads_connect_at_shared_inner_vertex(build_routing):
@@ -59,15 +61,19 @@ def test_roads_connect_at_shared_inner_vertex(build_routing):
         build_road((0, 0), (500, 0), (1000, 0)), build_road((500, 0), (500, 800))
     )
 
-    assert get_distance_m(routing, (0, 0), (500, 800)) == approximate(1300)
+    assert get_distance_m(routing, (0, 0), (500, 800)) == approximate_value(1300)
 
 
 def test_one_way_road_is_driven_forwards(build_routing):
-    assert get_distance_m(build_routing(*ONE_WAY_SQUARE), (200, 0), (700, 0)) == approximate(500)
+    assert get_distance_m(build_routing(*ONE_WAY_SQUARE), (200, 0), (700, 0)) == approximate_value(
+        500
+    )
 
 
 def test_one_way_road_forces_detour_backwards(build_routing):
-    assert get_distance_m(build_routing(*ONE_WAY_SQUARE), (700, 0), (200, 0)) == approximate(3500)
+    assert get_distance_m(build_routing(*ONE_WAY_SQUARE), (700, 0), (200, 0)) == approximate_value(
+        3500
+    )
 
 
 def test_slightly_shorter_service_road_is_avoided(build_routing):
@@ -76,13 +82,13 @@ def test_slightly_shorter_service_road_is_avoided(build_routing):
         build_road((0, 0), (1000, 0), road_class=RoadClass.SERVICE),
     )
 
-    assert get_distance_m(routing, (-100, 0), (1100, 0)) == approximate(1400)
+    assert get_distance_m(routing, (-100, 0), (1100, 0)) == approximate_value(1400)
 
 
 def test_disconnected_road_is_ignored(build_routing):
     routing = build_routing(STRAIGHT_ROAD, build_road((400, 200), (600, 200)))
 
-    assert get_distance_m(routing, (0, 0), (500, 200)) == approximate(700)
+    assert get_distance_m(routing, (0, 0), (500, 200)) == approximate_value(700)
 
 
 @pytest.mark.parametrize(("north_m", "expected"), [(1990, True), (2010, False)])
@@ -110,13 +116,13 @@ def test_line_to_same_point_has_two_points(build_routing):
 def test_remote_destination_is_reached_through_its_exit(build_routing):
     leg = build_routing(STRAIGHT_ROAD).get_leg(build_point(0, 0), TURIN_AIRPORT)
 
-    assert leg == (approximate(101_000), 6100)
+    assert leg == (approximate_value(101_000), 6100)
 
 
 def test_remote_destination_is_left_through_its_exit(build_routing):
     leg = build_routing(STRAIGHT_ROAD).get_leg(TURIN_AIRPORT, build_point(0, 0))
 
-    assert leg == (approximate(101_000), 6100)
+    assert leg == (approximate_value(101_000), 6100)
 
 
 def test_vehicle_halfway_to_destination_does_not_return_to_exit(build_routing):
@@ -125,11 +131,11 @@ def test_vehicle_halfway_to_destination_does_not_return_to_exit(build_routing):
 
     leg = build_routing(STRAIGHT_ROAD).get_leg(halfway, TURIN_AIRPORT)
 
-    assert leg.distance_m == approximate(50_000)
+    assert leg.distance_m == approximate_value(50_000)
 
 
 def test_destination_on_known_roads_ignores_its_exit_leg(build_routing):
     road = build_road((0, 0), (0, 40_000))
     routing = build_routing(road, destination_point=build_point(0, 40_000))
 
-    assert get_distance_m(routing, (0, 0), (0, 40_000)) == approximate(40_000)
+    assert get_distance_m(routing, (0, 0), (0, 40_000)) == approximate_value(40_000)

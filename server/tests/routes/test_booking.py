@@ -27,8 +27,6 @@ from tests.factories.rides import (
     post_booking,
 )
 
-parse = datetime.fromisoformat
-
 
 @pytest.fixture(autouse=True)
 async def vehicle(context):
@@ -65,7 +63,7 @@ async def test_booking_keeps_the_details_for_the_driver(client, context, rider):
 
 
 async def test_time_after_the_clock_change_is_stored_in_utc(client, context, clock, rider):
-    clock.set(parse("2027-03-20T12:00+01:00"))
+    clock.set(datetime.fromisoformat("2027-03-20T12:00+01:00"))
 
     response = await post_booking(client, context, rider, scheduled_at="2027-03-28T10:00+02:00")
 
@@ -154,7 +152,7 @@ async def test_refused_booking_leaves_no_ride(client, context, rider, fields, ex
 
 
 async def test_airport_pickup_keeps_its_flight_number(client, context, clock, rider):
-    clock.set(parse("2027-02-01T00:00+01:00"))
+    clock.set(datetime.fromisoformat("2027-02-01T00:00+01:00"))
 
     response = await post_booking(
         client,

@@ -13,27 +13,27 @@ def build_directory(tmp_path, monkeypatch):
 
 
 @pytest.fixture
-def build(build_directory):
+def console_build(build_directory):
     (build_directory / "assets").mkdir(parents=True)
     (build_directory / "index.html").write_text("<title>Reinette</title>")
     (build_directory / "assets" / "index-abc.js").write_text("export {}")
 
 
 @pytest.mark.parametrize("path", ["/console", "/console/", "/console/rides/123"])
-async def test_every_page_url_serves_the_document(client, build, path):
+async def test_every_page_url_serves_the_document(client, console_build, path):
     response = await client.get(path, follow_redirects=True)
 
     assert response.text == "<title>Reinette</title>"
 
 
-async def test_document_has_a_policy_without_inline_code(client, build):
+async def test_document_has_a_policy_without_inline_code(client, console_build):
     policy = (await client.get("/console/")).headers["content-security-policy"]
 
     assert "default-src 'none'" in policy
     assert "unsafe" not in policy
 
 
-async def test_only_assets_are_cached(client, build):
+async def test_only_assets_are_cached(client, console_build):
     document = await client.get("/console/")
     asset = await client.get("/console/assets/index-abc.js")
 
@@ -42,7 +42,7 @@ async def test_only_assets_are_cached(client, build):
 
 
 @pytest.mark.parametrize("file_name", ["index-old.js", "%00", "%2e%2e", "a" * 300])
-async def test_unknown_asset_is_not_found(client, build, file_name):
+async def test_unknown_asset_is_not_found(client, console_build, file_name):
     assert (await client.get(f"/console/assets/{file_name}")).status_code == 404
 
 

@@ -9,14 +9,9 @@ from reinette.models.receipts import Receipt
 from reinette.models.rides import RideEvent, RideEventKind
 from reinette.rules.driver_actions import DriverActionKind
 from reinette.services import trips
-from tests.factories.driver import (
-    book_assigned_ride,
-    cancel_as_rider,
-    get_ride_detail,
-    perform_actions,
-    post_action,
-)
+from tests.factories.driver import book_assigned_ride, cancel_as_rider, perform_actions, post_action
 from tests.factories.fleet import create_vehicle
+from tests.factories.rides import fetch_ride_detail
 
 ACTIONS_TO_REACH_STATE = {
     "assigned": [],
@@ -68,7 +63,9 @@ async def test_allowed_action_sets_state(client, rider, driver, ride, reach_stat
 
     await perform_actions(client, driver, ride.id, kind)
 
-    assert (await get_ride_detail(client, rider, ride.id))["state"] == EXPECTED_STATES[state, kind]
+    assert (await fetch_ride_detail(client, rider, ride.id))["state"] == EXPECTED_STATES[
+        state, kind
+    ]
 
 
 @pytest.mark.parametrize("state", ACTIONS_TO_REACH_STATE)
@@ -90,13 +87,13 @@ async def test_start_also_accepts(context, client, driver, ride):
 async def test_drop_off_issues_receipt(client, rider, ride, reach_state):
     await reach_state("completed")
 
-    assert (await get_ride_detail(client, rider, ride.id))["has_receipt"]
+    assert (await fetch_ride_detail(client, rider, ride.id))["has_receipt"]
 
 
 async def test_no_show_costs_half_of_price(client, rider, ride, reach_state):
     await reach_state("no_show")
 
-    detail = await get_ride_detail(client, rider, ride.id)
+    detail = await fetch_ride_detail(client, rider, ride.id)
     assert detail["fee_cents"] == (ride.price_cents + 1) // 2
 
 
@@ -186,7 +183,7 @@ async def test_queued_action_keeps_original_time(client, clock, rider, driver, r
         client, driver, ride.id, "drop_off", occurred_at=ride.planned_dropoff_at.isoformat()
     )
 
-    detail = await get_ride_detail(client, rider, ride.id)
+    detail = await fetch_ride_detail(client, rider, ride.id)
     assert datetime.fromisoformat(detail["ended_at"]) == ride.planned_dropoff_at
 
 

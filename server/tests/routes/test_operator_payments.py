@@ -24,8 +24,8 @@ async def export_rows(client, operator):
     [
         ({}, ["plan", "topup"]),
         ({"purpose": "topup"}, ["topup"]),
-        ({"search": "helo"}, ["plan"]),
-        ({"search": "%"}, []),
+        ({"q": "helo"}, ["plan"]),
+        ({"q": "%"}, []),
         ({"from_date": "2027-01-15"}, ["plan"]),
         ({"to_date": "2027-01-14"}, ["topup"]),
     ],
@@ -46,7 +46,7 @@ async def test_ride_payment_is_found_by_reference(client, context, rider, operat
     await post_topup(client, rider)
     ride = await complete_new_ride(client, context, rider)
 
-    [payment] = await list_payments(client, operator, search=ride.reference.lower())
+    [payment] = await list_payments(client, operator, q=ride.reference.lower())
 
     assert payment["receipt_number"] == "2027-000001"
     assert payment["refundable_cents"] == DEFAULT_PRICE_CENTS

@@ -20,8 +20,6 @@ from tests.factories.rides import (
     fetch_quote_option,
 )
 
-parse = datetime.fromisoformat
-
 
 @pytest.fixture(autouse=True)
 async def vehicle(context):
@@ -117,7 +115,7 @@ async def test_deferred_service_is_closed_even_for_a_ride_after_its_start(fetch_
 
 
 async def test_station_route_is_open_to_the_station_service_only(post_quote, clock):
-    clock.set(parse("2027-02-01T10:00+01:00"))
+    clock.set(datetime.fromisoformat("2027-02-01T10:00+01:00"))
 
     quote = await post_quote(dropoff=OULX_STATION)
 
@@ -144,7 +142,7 @@ async def test_shared_quote_has_both_totals(fetch_option):
 async def test_now_quote_gives_the_time_at_which_a_vehicle_can_arrive(fetch_option, clock):
     option = await fetch_option("private", scheduled_at=None)
 
-    assert parse(option["pickup_at"]) > clock.now() + timedelta(minutes=10)
+    assert datetime.fromisoformat(option["pickup_at"]) > clock.now() + timedelta(minutes=10)
 
 
 async def test_busy_fleet_gives_three_alternative_times(post_quote, context):

@@ -42,7 +42,7 @@ async def ride(context, rider, vehicle):
 
 
 @pytest.fixture
-def join(context, partner, ride):
+def join_ride(context, partner, ride):
     def book(user=partner, **fields):
         fields = {"shared": True, "scheduled_at": ride.scheduled_at} | fields
         return book_ride(context, user, **fields)
@@ -77,14 +77,14 @@ async def test_ride_without_a_partner_has_both_prices(fetch_sharing):
     assert await fetch_sharing() == SEARCHING
 
 
-async def test_partner_gives_the_first_rider_the_discount(join, fetch_sharing):
-    await join()
+async def test_partner_gives_the_first_rider_the_discount(join_ride, fetch_sharing):
+    await join_ride()
 
     assert await fetch_sharing() == GROUPED
 
 
-async def test_group_is_one_trip(ride, join):
-    assert (await join()).trip_id == ride.trip_id
+async def test_group_is_one_trip(ride, join_ride):
+    assert (await join_ride()).trip_id == ride.trip_id
 
 
 async def test_member_in_a_group_pays_9_80_for_a_base_of_20(
@@ -94,11 +94,11 @@ async def test_member_in_a_group_pays_9_80_for_a_base_of_20(
     await client.put("/operator/service-types/private", json=tariff, headers=operator.headers)
     await create_membership(context, partner)
 
-    assert (await join()).price_cents == 980
+    assert (await join_ride()).price_cents == 980
 
 
-async def test_completion_captures_the_shared_price_of_the_private_hold(context, ride, join):
-    await join()
+async def test_completion_captures_the_shared_price_of_the_private_hold(context, ride, join_ride):
+    await join_ride()
     await assign_ride(context, ride.id)
 
     await set_ride_state(context, ride.id, "en_route", "picked_up", "completed")
@@ -127,16 +127,16 @@ async def test_private_ride_is_never_matched(client, context, rider, partner):
     assert (await fetch_quote_option(client, context, partner))["matching_ride_count"] == 0
 
 
-async def test_two_bookings_of_one_account_form_no_group(context, rider, join, fetch_sharing):
+async def test_two_bookings_of_one_account_form_no_group(context, rider, join_ride, fetch_sharing):
     await create_vehicle(context)
 
-    await join(rider)
+    await join_ride(rider)
 
     assert await fetch_sharing() == SEARCHING
 
 
-async def test_unpaid_partner_forms_no_group(join, fetch_sharing):
-    await join(payer=DECLINED_CARD_PAYER)
+async def test_unpaid_partner_forms_no_group(join_ride, fetch_sharing):
+    await join_ride(payer=DECLINED_CARD_PAYER)
 
     assert await fetch_sharing() == SEARCHING
 
@@ -156,10 +156,10 @@ async def test_rides_that_were_both_unpaid_form_a_group_once_paid(
     assert prices == [SHARED_PRICE_CENTS] * 2
 
 
-async def test_partner_of_an_assigned_ride_is_assigned(context, vehicle, ride, join):
+async def test_partner_of_an_assigned_ride_is_assigned(context, vehicle, ride, join_ride):
     await assign_ride(context, ride.id)
 
-    assert (await join()).vehicle_id == vehicle.id
+    assert (await join_ride()).vehicle_id == vehicle.id
 
 
 async def test_ride_stays_shared_until_its_cutoff(run_jobs_before_pickup, fetch_sharing):
@@ -174,8 +174,8 @@ async def test_ride_without_a_partner_becomes_private(run_jobs_before_pickup, fe
     assert await fetch_sharing() == FALLBACK
 
 
-async def test_fallback_leaves_a_group_alone(join, run_jobs_before_pickup, fetch_sharing):
-    await join()
+async def test_fallback_leaves_a_group_alone(join_ride, run_jobs_before_pickup, fetch_sharing):
+    await join_ride()
 
     await run_jobs_before_pickup(minutes=30)
 
@@ -183,10 +183,10 @@ async def test_fallback_leaves_a_group_alone(join, run_jobs_before_pickup, fetch
 
 
 async def test_fallback_applies_once_an_unpaid_partner_expires(
-    join, run_jobs_before_pickup, fetch_sharing
+    join_ride, run_jobs_before_pickup, fetch_sharing
 ):
     await run_jobs_before_pickup(minutes=35)
-    await join(payer=DECLINED_CARD_PAYER)
+    await join_ride(payer=DECLINED_CARD_PAYER)
 
     await run_jobs_before_pickup(minutes=30)
     while_paying = await fetch_sharing()
@@ -212,27 +212,27 @@ async def test_late_quote_without_a_match_has_the_private_price(client, context,
     )
 
 
-async def test_booking_for_now_joins_an_existing_group(context, join, run_jobs_before_pickup):
-    await join()
+async def test_booking_for_now_joins_an_existing_group(context, join_ride, run_jobs_before_pickup):
+    await join_ride()
     await run_jobs_before_pickup(minutes=18)
 
-    late_ride = await join(await create_user(context), scheduled_at=None)
+    late_ride = await join_ride(await create_user(context), scheduled_at=None)
 
     assert late_ride.price_cents == SHARED_PRICE_CENTS
 
 
 async def test_discount_ends_when_the_partner_cancels_before_the_cutoff(
-    client, partner, join, fetch_sharing
+    client, partner, join_ride, fetch_sharing
 ):
-    await post_cancellation(client, partner, (await join()).id)
+    await post_cancellation(client, partner, (await join_ride()).id)
 
     assert await fetch_sharing() == SEARCHING
 
 
 async def test_discount_stays_when_the_partner_cancels_after_the_cutoff(
-    client, partner, join, run_jobs_before_pickup, fetch_sharing
+    client, partner, join_ride, run_jobs_before_pickup, fetch_sharing
 ):
-    partner_ride = await join()
+    partner_ride = await join_ride()
     await run_jobs_before_pickup(minutes=30)
 
     await post_cancellation(client, partner, partner_ride.id)
@@ -241,10 +241,12 @@ async def test_discount_stays_when_the_partner_cancels_after_the_cutoff(
     assert await fetch_sharing() == GROUPED
 
 
-async def test_ride_is_matched_again_when_its_partner_cancels(client, context, partner, ride, join):
-    partner_ride = await join(passengers=7)
+async def test_ride_is_matched_again_when_its_partner_cancels(
+    client, context, partner, ride, join_ride
+):
+    partner_ride = await join_ride(passengers=7)
     await create_vehicle(context)
-    third_ride = await join(await create_user(context))
+    third_ride = await join_ride(await create_user(context))
 
     await post_cancellation(client, partner, partner_ride.id)
 
@@ -254,8 +256,8 @@ async def test_ride_is_matched_again_when_its_partner_cancels(client, context, p
 async def test_parallel_joins_and_a_cancellation_never_exceed_the_seats(
     client, context, partner, ride, join
 ):
-    await join(await create_user(context), passengers=5)
-    partner_ride = await join()
+    await join_ride(await create_user(context), passengers=5)
+    partner_ride = await join_ride()
     users = [await create_user(context) for _ in range(8)]
     body = await build_booking_body(context, users[0], shared=True)
 
@@ -270,9 +272,9 @@ async def test_parallel_joins_and_a_cancellation_never_exceed_the_seats(
     assert {response.status_code for response in responses} == {200, 201, 409}
 
 
-async def test_rider_learns_nothing_about_a_partner(client, rider, partner, ride, join):
+async def test_rider_learns_nothing_about_a_partner(client, rider, partner, ride, join_ride):
     home = {"lat": CHANTEMERLE.lat + 0.00123, "lng": CHANTEMERLE.lng, "label": "7 Impasse Secrète"}
-    partner_ride = await join(pickup=home)
+    partner_ride = await join_ride(pickup=home)
 
     response = await client.get(f"/rides/{ride.id}", headers=rider.headers)
 
@@ -281,5 +283,5 @@ async def test_rider_learns_nothing_about_a_partner(client, rider, partner, ride
     assert [secret for secret in secrets if str(secret) in response.text] == []
 
 
-async def test_rider_cannot_read_the_ride_of_a_partner(client, rider, join):
-    assert (await fetch_ride_detail(client, rider, (await join()).id))["code"] == "not_found"
+async def test_rider_cannot_read_the_ride_of_a_partner(client, rider, join_ride):
+    assert (await fetch_ride_detail(client, rider, (await join_ride()).id))["code"] == "not_found"

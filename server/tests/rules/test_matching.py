@@ -5,13 +5,11 @@ from math import degrees
 from uuid import uuid4
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from reinette.geo.points import EARTH_RADIUS_M, Point
 from reinette.rules.matching import SharedRequest, find_matching_groups, is_match
-
-seeded = settings(derandomize=True, deadline=None)
 
 
 def build_request(pickup_offset_m=0, dropoff_offset_m=0, offset_s=0, service="private"):
@@ -73,13 +71,11 @@ def test_rider_who_is_alone_ranks_before_a_group():
     assert find_matching_groups(build_request(), groups) == [single_key, pair_key]
 
 
-@seeded
 @given(requests, requests)
 def test_matching_is_symmetric(first, second):
     assert is_match(first, second) is is_match(second, first)
 
 
-@seeded
 @given(st.lists(requests, min_size=2, max_size=20))
 def test_every_pair_of_a_group_matches_in_any_booking_order(bookings):
     groups = {}

@@ -69,7 +69,7 @@ def select_feasible_plans(requested_plans, seats):
     return accepted_plans
 
 
-@settings(derandomize=True, deadline=None, max_examples=50)
+@settings(max_examples=50)
 @given(st.lists(st.tuples(st.lists(plans, max_size=8), st.sampled_from([4, 8])), max_size=4))
 def test_moves_are_always_feasible(vehicles):
     schedules, trips = [], []

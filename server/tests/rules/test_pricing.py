@@ -1,11 +1,10 @@
 from decimal import ROUND_HALF_UP, Decimal
 
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from reinette.rules.pricing import apply_shared_discount, calculate_price
 
-seeded = settings(derandomize=True, deadline=None)
 price_inputs = st.tuples(
     st.integers(0, 100_000), st.integers(0, 5000), st.integers(0, 400_000), st.integers(0, 30)
 )
@@ -37,7 +36,6 @@ def test_member_discount_is_capped_at_30_pct():
     assert calculate_price(1000, 0, 0, 80).member_discount_cents == 300
 
 
-@seeded
 @given(price_inputs)
 def test_breakdown_equals_decimal_arithmetic(inputs):
     base_price_cents, per_km_cents, distance_m, discount_pct = inputs
@@ -54,7 +52,6 @@ def test_breakdown_equals_decimal_arithmetic(inputs):
     )
 
 
-@seeded
 @given(price_inputs)
 def test_discounts_never_raise_the_total_or_make_it_negative(inputs):
     price = apply_shared_discount(calculate_price(*inputs))
@@ -62,7 +59,6 @@ def test_discounts_never_raise_the_total_or_make_it_negative(inputs):
     assert 0 <= price.total_cents <= price.private_total_cents <= price.base_cents
 
 
-@seeded
 @given(price_inputs, st.integers(0, 10_000))
 def test_longer_ride_never_costs_less(inputs, extra_distance_m):
     base_price_cents, per_km_cents, distance_m, discount_pct = inputs

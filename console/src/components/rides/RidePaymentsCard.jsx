@@ -42,7 +42,7 @@ export default function RidePaymentsCard({ ride }) {
     ],
   ];
   const paymentsLink = (
-    <Link to={`/payments?search=${ride.reference}`} className="link">
+    <Link to={`/payments?q=${ride.reference}`} className="link">
       {t('payments.manage')}
     </Link>
   );

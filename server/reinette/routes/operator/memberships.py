@@ -12,7 +12,7 @@ from reinette.schemas.base import Page
 from reinette.schemas.memberships import MemberQuery, MemberResponse, MembershipOverview, PlanUpdate
 from reinette.services import members, plans
 
-router = APIRouter(prefix="/operator", tags=["operator"])
+router = APIRouter(prefix="/operator", tags=["memberships"])
 
 
 @router.get("/plans")

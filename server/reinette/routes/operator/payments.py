@@ -20,7 +20,7 @@ from reinette.schemas.receipts import CompanyResponse, CompanyUpdate
 from reinette.schemas.wallet import CreditAdjustmentRequest, WalletResponse
 from reinette.services import company, credit_adjustments, payment_export, payment_search, refunds
 
-router = APIRouter(prefix="/operator", tags=["operator"])
+router = APIRouter(prefix="/operator", tags=["payments"])
 
 
 @router.get("/payments")
