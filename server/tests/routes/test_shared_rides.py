@@ -88,7 +88,7 @@ async def test_group_is_one_trip(ride, join_ride):
 
 
 async def test_member_in_a_group_pays_9_80_for_a_base_of_20(
-    client, context, operator, partner, join
+    client, context, operator, partner, join_ride
 ):
     tariff = {"base_price_cents": 2000, "per_km_cents": 0, "start_date": None}
     await client.put("/operator/service-types/private", json=tariff, headers=operator.headers)
@@ -254,7 +254,7 @@ async def test_ride_is_matched_again_when_its_partner_cancels(
 
 
 async def test_parallel_joins_and_a_cancellation_never_exceed_the_seats(
-    client, context, partner, ride, join
+    client, context, partner, ride, join_ride
 ):
     await join_ride(await create_user(context), passengers=5)
     partner_ride = await join_ride()
