@@ -21,5 +21,7 @@ class AuditEntry(Table, table=True):
     action: str
     # What an operator calls the changed item: a plate, a reference or a name.
     subject: str
+    # Set when `subject` is the name of a customer, which account deletion removes.
+    customer_id: UUID | None = Field(default=None, foreign_key="profile.id", index=True)
     details: dict[str, Any] = Field(sa_type=JSONB)
     created_at: datetime

@@ -11,6 +11,7 @@ from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from reinette.models.accounts import Profile
+from reinette.models.audit import AuditEntry
 from reinette.models.fleet import Trip
 from reinette.models.notifications import Notification
 from reinette.models.payments import SavedCard
@@ -41,6 +42,11 @@ async def anonymize_profile(session: AsyncSession, profile: Profile, now: dateti
         ),
     ):
         await session.exec(statement)
+    await session.exec(
+        update(AuditEntry)
+        .where(col(AuditEntry.customer_id) == profile.id)
+        .values(subject=DELETED_NAME)
+    )
     profile.name = DELETED_NAME
     profile.email = profile.phone = profile.birth_year = None
     profile.is_active = False

@@ -14,17 +14,21 @@ def record_audit_entry(
     session: AsyncSession,
     operator: Profile,
     action: str,
-    subject: str,
+    subject: str | Profile,
     now: datetime,
     /,
     **details: object,
 ) -> None:
-    """Log a change in the transaction that makes it, and tell the other operators' consoles."""
+    """Log a change in the transaction that makes it, and tell the other operators' consoles.
+
+    Pass a customer as a `Profile`, so that the deletion of the account removes the name.
+    """
     session.add(
         AuditEntry(
             operator_id=operator.id,
             action=action,
-            subject=subject,
+            subject=subject.name if isinstance(subject, Profile) else subject,
+            customer_id=subject.id if isinstance(subject, Profile) else None,
             details=to_jsonable_python(details),
             created_at=now,
         )

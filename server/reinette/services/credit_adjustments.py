@@ -35,7 +35,7 @@ async def adjust_credit(
         if earlier is None:
             await post_credit_entry(session, entry)
             details = request.model_dump(exclude={"user_id"})
-            record_audit_entry(session, operator, "credit.adjusted", customer.name, now, **details)
+            record_audit_entry(session, operator, "credit.adjusted", customer, now, **details)
         elif (earlier.user_id, earlier.amount_cents) != (entry.user_id, entry.amount_cents):
             raise IdempotencyKeyReusedError
     return WalletResponse.model_validate(customer)

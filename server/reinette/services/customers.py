@@ -82,7 +82,7 @@ async def create_customer(context: AppContext, operator: Profile, body: Customer
     customer = Profile(role=Role.RIDER, created_at=now)
     async with context.database.begin() as session:
         await save_customer(session, customer, body)
-        record_audit_entry(session, operator, "customer.created", customer.name, now)
+        record_audit_entry(session, operator, "customer.created", customer, now)
     return customer
 
 
@@ -99,9 +99,7 @@ async def update_customer(
         ):
             raise NotFoundError
         await save_customer(session, customer, body)
-        record_audit_entry(
-            session, operator, "customer.updated", customer.name, context.clock.now()
-        )
+        record_audit_entry(session, operator, "customer.updated", customer, context.clock.now())
     return customer
 
 

@@ -55,5 +55,5 @@ async def mark_gift_sent(context: AppContext, operator: Profile, membership_id: 
         if membership.gift_status is GiftStatus.PENDING:
             membership.gift_status = GiftStatus.SENT
             holder = await session.get_one(Profile, membership.user_id)
-            record_audit_entry(session, operator, "gift.sent", holder.name, context.clock.now())
+            record_audit_entry(session, operator, "gift.sent", holder, context.clock.now())
             publish_membership_changed(session, holder)

@@ -61,7 +61,7 @@ async def refund_payment(
             session,
             operator,
             "payment.refunded",
-            customer.name,
+            customer,
             refund.created_at,
             **request.model_dump(),
         )
@@ -103,4 +103,4 @@ async def retry_failed_operations(context: AppContext, operator: Profile, paymen
             raise NotFoundError
         payment = await session.get_one(Payment, payment_id)
         customer = await session.get_one(Profile, payment.user_id)
-        record_audit_entry(session, operator, "payment.retried", customer.name, now)
+        record_audit_entry(session, operator, "payment.retried", customer, now)

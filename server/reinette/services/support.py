@@ -68,7 +68,7 @@ async def send_reply(
         if await store_message(session, message):
             values = {"author": operator.first_name, "preview": build_preview(message.body)}
             await notify_user(session, user, NotificationKind.SUPPORT_REPLIED, values, now)
-            record_audit_entry(session, operator, "support.replied", user.name, now)
+            record_audit_entry(session, operator, "support.replied", user, now)
         return await get_message(session, message)
 
 

@@ -76,9 +76,7 @@ async def resolve_thread(context: AppContext, operator: Profile, user_id: UUID) 
     async with context.database.begin() as session:
         user = await get_thread_user(session, user_id)
         if (await session.exec(statement)).rowcount:
-            record_audit_entry(
-                session, operator, "support.resolved", user.name, context.clock.now()
-            )
+            record_audit_entry(session, operator, "support.resolved", user, context.clock.now())
             publish_live_event(session, {"type": "support_changed"}, to_operators=True)
 
 

@@ -84,3 +84,13 @@ async def test_payment_with_unknown_outcome_blocks_deletion(client, context, rid
     await book_and_cancel_ride(client, context, rider)
 
     assert await get_refusal_code(client, rider) == "account_has_unfinished_payment"
+
+
+async def test_deletion_removes_the_name_from_the_audit_log(client, rider, operator):
+    body = {"name": "Camille Faure", "phone": "06 39 98 12 34", "language": "fr"}
+    await client.put(f"/operator/customers/{rider.id}", json=body, headers=operator.headers)
+
+    await client.delete("/me", headers=rider.headers)
+
+    entries = (await client.get("/operator/audit", headers=operator.headers)).json()["items"]
+    assert [entry["subject"] for entry in entries] == ["—"]
