@@ -314,8 +314,12 @@ def upgrade() -> None:
         sa.Column("operator_id", sa.Uuid(), nullable=False),
         sa.Column("action", sa.String(), nullable=False),
         sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["profile.id"], name=op.f("fk_audit_entry_customer_id")
+        ),
         sa.ForeignKeyConstraint(
             ["operator_id"], ["profile.id"], name=op.f("fk_audit_entry_operator_id")
         ),
@@ -323,6 +327,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_audit_entry_created_at_id"), "audit_entry", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entry_customer_id"), "audit_entry", ["customer_id"], unique=False
     )
     op.create_index(
         op.f("ix_audit_entry_operator_id_created_at_id"),
