@@ -724,7 +724,13 @@ def upgrade() -> None:
             ["pickup_point_id"], ["meeting_point.id"], name=op.f("fk_ride_pickup_point_id")
         ),
         sa.ForeignKeyConstraint(["rider_id"], ["profile.id"], name=op.f("fk_ride_rider_id")),
-        sa.ForeignKeyConstraint(["trip_id"], ["trip.id"], name=op.f("fk_ride_trip_id")),
+        sa.ForeignKeyConstraint(
+            ["trip_id"],
+            ["trip.id"],
+            name=op.f("fk_ride_trip_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.ForeignKeyConstraint(["vehicle_id"], ["vehicle.id"], name=op.f("fk_ride_vehicle_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ride")),
         sa.UniqueConstraint(
@@ -987,7 +993,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["beneficiary_id"], ["profile.id"], name=op.f("fk_payment_beneficiary_id")
         ),
-        sa.ForeignKeyConstraint(["ride_id"], ["ride.id"], name=op.f("fk_payment_ride_id")),
+        sa.ForeignKeyConstraint(
+            ["ride_id"],
+            ["ride.id"],
+            name=op.f("fk_payment_ride_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_payment_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payment")),
         sa.UniqueConstraint(
@@ -1068,7 +1080,13 @@ def upgrade() -> None:
         sa.Column("reason", sa.String(), nullable=True),
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["profile.id"], name=op.f("fk_ride_event_actor_id")),
-        sa.ForeignKeyConstraint(["ride_id"], ["ride.id"], name=op.f("fk_ride_event_ride_id")),
+        sa.ForeignKeyConstraint(
+            ["ride_id"],
+            ["ride.id"],
+            name=op.f("fk_ride_event_ride_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_event")),
     )
     op.create_index(op.f("ix_ride_event_ride_id"), "ride_event", ["ride_id"], unique=False)
@@ -1148,7 +1166,11 @@ def upgrade() -> None:
             ["operator_id"], ["profile.id"], name=op.f("fk_credit_entry_operator_id")
         ),
         sa.ForeignKeyConstraint(
-            ["payment_id"], ["payment.id"], name=op.f("fk_credit_entry_payment_id")
+            ["payment_id"],
+            ["payment.id"],
+            name=op.f("fk_credit_entry_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_credit_entry_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_entry")),
@@ -1229,7 +1251,11 @@ def upgrade() -> None:
             name="ex_membership_one_plan_at_a_time",
         ),
         sa.ForeignKeyConstraint(
-            ["payment_id"], ["payment.id"], name=op.f("fk_membership_payment_id")
+            ["payment_id"],
+            ["payment.id"],
+            name=op.f("fk_membership_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.ForeignKeyConstraint(["user_id"], ["profile.id"], name=op.f("fk_membership_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_membership")),

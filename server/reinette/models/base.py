@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 
 from pydantic.alias_generators import to_snake
-from sqlalchemy import Enum, MetaData
+from sqlalchemy import Enum, ForeignKeyConstraint, MetaData
 from sqlmodel import SQLModel
 
 from reinette import models
@@ -23,7 +23,8 @@ class Table(SQLModel):
     """Base class of all tables.
 
     Tables declare no ORM relationships, so no attribute access can run a query. As a result
-    SQLAlchemy does not order inserts by foreign key: flush a parent row before adding its child.
+    SQLAlchemy does not order inserts by foreign key: flush a parent row before adding its child,
+    unless the key comes from `create_deferred_foreign_key`.
     """
 
 
@@ -37,6 +38,11 @@ def create_enum_type(enum_class: type[StrEnum]) -> Any:
         length=32,
         values_callable=lambda members: [member.value for member in members],
     )
+
+
+def create_deferred_foreign_key(column_name: str, target: str) -> ForeignKeyConstraint:
+    """Return a foreign key that is checked at commit, so that one flush can insert both rows."""
+    return ForeignKeyConstraint([column_name], [target], deferrable=True, initially="DEFERRED")
 
 
 def load_metadata() -> MetaData:

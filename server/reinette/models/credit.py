@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlmodel import Field
 
-from reinette.models.base import Table, create_enum_type
+from reinette.models.base import Table, create_deferred_foreign_key, create_enum_type
 
 
 class CreditEntryKind(StrEnum):
@@ -26,6 +26,7 @@ class CreditEntry(Table, table=True):
 
     __tablename__ = "credit_entry"
     __table_args__ = (
+        create_deferred_foreign_key("payment_id", "payment.id"),
         Index(None, "user_id", "created_at", "id"),
         UniqueConstraint("operator_id", "idempotency_key"),
         CheckConstraint("amount_cents <> 0", name="amount_not_zero"),
@@ -36,7 +37,7 @@ class CreditEntry(Table, table=True):
     kind: CreditEntryKind = Field(sa_type=create_enum_type(CreditEntryKind))
     # Negative for a debit.
     amount_cents: int
-    payment_id: UUID | None = Field(default=None, foreign_key="payment.id", index=True)
+    payment_id: UUID | None = Field(default=None, index=True)
     created_at: datetime
 
     # Adjustments only.

@@ -8,7 +8,7 @@ from sqlalchemy import CheckConstraint, Index, column, func, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlmodel import Field
 
-from reinette.models.base import Table, create_enum_type
+from reinette.models.base import Table, create_deferred_foreign_key, create_enum_type
 from reinette.rules.pricing import MAX_MEMBER_DISCOUNT_PCT
 
 
@@ -44,6 +44,7 @@ class Plan(Table, table=True):
 class Membership(Table, table=True):
     __tablename__ = "membership"
     __table_args__ = (
+        create_deferred_foreign_key("payment_id", "payment.id"),
         ExcludeConstraint(
             ("user_id", "="),
             (func.daterange(column("starts"), column("ends"), text("'[]'")), "&&"),
@@ -65,7 +66,7 @@ class Membership(Table, table=True):
     discount_pct: int
     # Set on one membership per user, the first.
     gift_status: GiftStatus | None = Field(sa_type=create_enum_type(GiftStatus))
-    payment_id: UUID = Field(foreign_key="payment.id", unique=True)
+    payment_id: UUID = Field(unique=True)
     created_at: datetime
     # Set when the payment is refunded in full.
     revoked_at: datetime | None = None

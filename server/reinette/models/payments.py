@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field
 
-from reinette.models.base import Table, create_enum_type
+from reinette.models.base import Table, create_deferred_foreign_key, create_enum_type
 from reinette.models.memberships import PlanCode
 
 
@@ -36,6 +36,7 @@ class Payment(Table, table=True):
 
     __tablename__ = "payment"
     __table_args__ = (
+        create_deferred_foreign_key("ride_id", "ride.id"),
         UniqueConstraint("ride_id", "idempotency_key"),
         Index(
             None,
@@ -67,7 +68,7 @@ class Payment(Table, table=True):
     user_id: UUID = Field(foreign_key="profile.id")
     idempotency_key: str
     purpose: PaymentPurpose = Field(sa_type=create_enum_type(PaymentPurpose))
-    ride_id: UUID | None = Field(default=None, foreign_key="ride.id")
+    ride_id: UUID | None = None
     # The rider, the recipient of the top-up or the holder of the plan.
     beneficiary_id: UUID = Field(foreign_key="profile.id")
     plan: PlanCode | None = Field(default=None, sa_type=create_enum_type(PlanCode))

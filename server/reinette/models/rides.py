@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field
 
-from reinette.models.base import Table, create_enum_type
+from reinette.models.base import Table, create_deferred_foreign_key, create_enum_type
 from reinette.models.tariffs import ServiceCode
 from reinette.rules.ride_states import RideState
 
@@ -24,6 +24,7 @@ class Ride(Table, table=True):
 
     __tablename__ = "ride"
     __table_args__ = (
+        create_deferred_foreign_key("trip_id", "trip.id"),
         UniqueConstraint("booked_by", "idempotency_key"),
         Index(None, "rider_id", "scheduled_at", "id"),
         Index(None, "scheduled_at", "id"),
@@ -111,7 +112,7 @@ class Ride(Table, table=True):
     payment_due_at: datetime | None = None
 
     # The reservation. The stop times are those of the trip's plan.
-    trip_id: UUID | None = Field(default=None, foreign_key="trip.id", index=True)
+    trip_id: UUID | None = Field(default=None, index=True)
     planned_pickup_at: datetime
     planned_dropoff_at: datetime
     # Set from `assigned` on.
@@ -148,9 +149,10 @@ class RideEventKind(StrEnum):
 
 class RideEvent(Table, table=True):
     __tablename__ = "ride_event"
+    __table_args__ = (create_deferred_foreign_key("ride_id", "ride.id"),)
 
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
-    ride_id: UUID = Field(foreign_key="ride.id", index=True)
+    ride_id: UUID = Field(index=True)
     kind: RideEventKind = Field(sa_type=create_enum_type(RideEventKind))
     # NULL when a job caused the event.
     actor_id: UUID | None = Field(default=None, foreign_key="profile.id")

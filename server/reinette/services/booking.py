@@ -1,11 +1,15 @@
 """Booking: one transaction reserves a vehicle, stores the ride and starts its payment."""
 
+import asyncio
 import secrets
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import timedelta
 from typing import Any
 
 from reinette.context import AppContext
 from reinette.errors.accounts import ProfileIncompleteError
+from reinette.errors.base import ServiceUnavailableError
 from reinette.errors.payments import CreditLowError
 from reinette.errors.rides import (
     FallbackConsentRequiredError,
@@ -36,6 +40,8 @@ from reinette.services.trips import lock_schedule, reserve_slot
 BOOKING_LIMIT = RateLimit("bookings_per_user", max_requests=60, window=timedelta(minutes=10))
 # A declined ride reserves a vehicle at no cost, so one rider could otherwise block the fleet.
 MAX_DECLINED_RIDES = 3
+# Below the app's 15 s request timeout, so that no abandoned request stays in the queue.
+QUEUE_TIMEOUT_S = 8
 
 
 async def book_ride(
@@ -57,11 +63,24 @@ async def book_ride(
     return await ride_checkout.finish_payment(context, area, ride, payment)
 
 
+@asynccontextmanager
+async def acquire_booking_semaphore(context: AppContext) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(QUEUE_TIMEOUT_S):
+            await context.booking_semaphore.acquire()
+    except TimeoutError:
+        raise ServiceUnavailableError from None
+    try:
+        yield
+    finally:
+        context.booking_semaphore.release()
+
+
 async def store_booking(
     context: AppContext, area: Area, user: Profile, request: BookingRequest, idempotency_key: str
 ) -> tuple[Ride, Payment | None]:
     tariffs = await get_tariffs(context)
-    async with context.booking_semaphore, context.database.begin() as session:
+    async with acquire_booking_semaphore(context), context.database.begin() as session:
         await lock_schedule(session)
         rider = await get_rider(session, user, request.rider_id)
         earlier_rides = await load_earlier_rides(session, user, rider, idempotency_key)

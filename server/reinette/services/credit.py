@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,17 +12,24 @@ from reinette.models.accounts import Profile
 from reinette.models.credit import CreditEntry, CreditEntryKind
 from reinette.services.live_events import publish_live_event
 
+# FOR NO KEY UPDATE does not block foreign key checks.
+LOCK_PROFILES_STATEMENT = (
+    select(Profile)
+    .where(col(Profile.id) == any_(bindparam("user_ids")))
+    .order_by(col(Profile.id))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True, autoflush=False)
+)
+
 
 async def lock_profiles(session: AsyncSession, *user_ids: UUID) -> dict[UUID, Profile]:
-    """Lock the profiles in id order. FOR NO KEY UPDATE does not block foreign key checks."""
-    statement = (
-        select(Profile)
-        .where(col(Profile.id).in_(user_ids))
-        .order_by(col(Profile.id))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return {profile.id: profile for profile in await session.exec(statement)}
+    """Lock and reload the profiles, in id order."""
+    # Reloading would discard unflushed changes to a profile. Other rows wait for the commit, so
+    # that a booking inserts its ride once, in its final state.
+    if any(isinstance(row, Profile) for row in (*session.new, *session.dirty)):
+        await session.flush()
+    profiles = await session.exec(LOCK_PROFILES_STATEMENT, params={"user_ids": list(user_ids)})
+    return {profile.id: profile for profile in profiles}
 
 
 async def post_credit_entry(session: AsyncSession, entry: CreditEntry) -> None:

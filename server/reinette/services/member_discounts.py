@@ -20,4 +20,5 @@ DISCOUNT_STATEMENT = select(Membership.discount_pct).where(
 async def get_member_discount_pct(session: AsyncSession, user_id: UUID, local_date: date) -> int:
     """Return the discount of the plan that covers `user_id` on `local_date`, or 0."""
     parameters = {"user_id": user_id, "local_date": local_date}
-    return (await session.exec(DISCOUNT_STATEMENT, params=parameters)).one_or_none() or 0
+    connection = await session.connection()
+    return await connection.scalar(DISCOUNT_STATEMENT, parameters) or 0

@@ -62,7 +62,6 @@ async def pay_with_credit(session: AsyncSession, payment: Payment) -> None:
     payment.state = PaymentState.CAPTURED
     payment.captured_cents = payment.amount_cents
     session.add(payment)
-    await session.flush()
     entry = CreditEntry(
         user_id=payment.user_id,
         kind=CreditEntryKind(payment.purpose),

@@ -45,7 +45,6 @@ async def create_ride_payment(
     )
     ride.payment_id = str(payment.id)
     session.add(ride)
-    await session.flush()
     await start_payment(context, session, payment, account, payer)
     return payment
 

@@ -103,7 +103,6 @@ async def reserve_slot(session: AsyncSession, slot: Slot, ride: Ride, now: datet
         trip = await session.get_one(Trip, slot.trip_id)
         move_trip(trip, slot.vehicle_id)
         set_trip_plan(trip, slot.plan)
-    await session.flush()
     ride.trip_id = trip.id
     ride.planned_pickup_at, ride.planned_dropoff_at = slot.pickup_at, slot.dropoff_at
     if ride.state in (RideState.ASSIGNED, RideState.EN_ROUTE):
