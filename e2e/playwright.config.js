@@ -21,8 +21,13 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
-    // The map needs WebGL, which SwiftShader provides without a GPU.
-    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // The map needs WebGL, which SwiftShader provides without a GPU.
+      args: ['--enable-unsafe-swiftshader'],
+      // Date inputs follow Chromium's own language, if its language pack is installed.
+      env: { ...process.env, LANGUAGE: 'en_GB' },
+    },
   },
   projects: [
     { name: 'flows', testDir: 'flows' },

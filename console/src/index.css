@@ -29,7 +29,7 @@
   --color-neutral-tint: #e9ecef;
   --color-map-outside: #dfe6ed;
   --color-map-inside: #f0f5fa;
-  --color-map-road-edge: #cbd5df;
+  --color-map-road-edge: #a3b3c4;
 
   --shadow-card: 0 1px 3px rgb(0 0 0 / 0.12);
   --shadow-overlay: 0 12px 32px rgb(11 37 69 / 0.22);

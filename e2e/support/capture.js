@@ -95,7 +95,9 @@ function defineScreen(clientName, screenName, screen) {
     const data = (await screen.arrange?.({ server, user })) ?? {};
 
     if (IS_CAPTURING && screen.dataPath) {
-      const loadingPage = await openScreen(data, () => {});
+      let isDataRequested = false;
+      const loadingPage = await openScreen(data, () => (isDataRequested = true));
+      await expect.poll(() => isDataRequested).toBe(true);
       await savePicture(loadingPage, 'loading');
       await loadingPage.close();
       const errorPage = await openScreen(data, (route) => route.fulfill(SERVER_ERROR));

@@ -50,10 +50,15 @@ export function useRideTracking(ride) {
 }
 
 export function useCancelRide(ride) {
+  const { haptics } = useAdapters();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => cancelRide(ride.id, { expected_fee_cents: ride.cancellation_fee_cents }),
-    onSuccess: (cancelledRide) => queryClient.setQueryData(getRideKey(ride.id), cancelledRide),
+    onSuccess: (cancelledRide) => {
+      haptics.notifySuccess();
+      queryClient.setQueryData(getRideKey(ride.id), cancelledRide);
+    },
+    onError: () => haptics.notifyError(),
     // After `fee_changed`, this also loads the new fee.
     onSettled: () => {
       queryClient.invalidateQueries({ queryKey: ['rides'] });

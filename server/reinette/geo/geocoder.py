@@ -24,6 +24,15 @@ KEYWORDS_BY_KIND = {
     LocationKind.LODGING: "hôtel chalet résidence gîte",
     LocationKind.STATION: "train sncf tgv",
 }
+# Visitors know the resort's name, which is the name of no commune.
+RESORT_NAME = "Serre Chevalier"
+RESORT_COMMUNES = {"Briançon", "Saint-Chaffrey", "La Salle-les-Alpes", "Le Monêtier-les-Bains"}
+
+
+def get_keywords(location: Location) -> str:
+    keywords = KEYWORDS_BY_KIND.get(location.kind, "")
+    is_resort_lift = location.kind is LocationKind.LIFT and location.commune in RESORT_COMMUNES
+    return f"{keywords} {RESORT_NAME}" if is_resort_lift else keywords
 
 
 def list_named_locations(area: Area) -> list[Location]:
@@ -48,9 +57,7 @@ class Geocoder:
         self._locations = list_named_locations(area)
         self._location_index = NameIndex(
             [
-                build_indexed_name(
-                    item.name, item.commune or "", KEYWORDS_BY_KIND.get(item.kind, "")
-                )
+                build_indexed_name(item.name, item.commune or "", get_keywords(item))
                 for item in self._locations
             ]
         )

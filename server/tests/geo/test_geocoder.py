@@ -28,8 +28,9 @@ def geocoder(boundaries):
         for index, row in enumerate(ADDRESS_ROWS)
     ]
     hotel = Location(LocationKind.LODGING, "Le Cairn", "Briançon", build_point(0, 500))
+    lift = Location(LocationKind.LIFT, "Ratier", "Saint-Chaffrey", build_point(0, 600))
     network = build_network(build_road((0, 0), (1000, 0)))
-    return Geocoder(Area(boundaries, network, [], [], addresses, [hotel]))
+    return Geocoder(Area(boundaries, network, [], [], addresses, [hotel, lift]))
 
 
 def list_labels(geocoder, text):
@@ -123,6 +124,10 @@ def test_hamlet_finds_its_streets(geocoder):
 
 def test_lodging_is_found_with_word_hotel(geocoder):
     assert list_labels(geocoder, "hotel cairn") == ["Le Cairn, Briançon"]
+
+
+def test_resort_name_finds_its_lifts(geocoder):
+    assert list_labels(geocoder, "serre chevalier") == ["Ratier, Saint-Chaffrey"]
 
 
 def test_unknown_number_is_estimated_at_nearest_number(geocoder):

@@ -45,8 +45,8 @@ function invertOutline(outline) {
 }
 
 function createRoadSource(id, geometry, widthFactor, colors) {
-  const casingWidth = scaleWidth(3 * widthFactor, 16 * widthFactor);
-  const roadWidth = scaleWidth(1.6 * widthFactor, 13 * widthFactor);
+  const casingWidth = scaleWidth(4 * widthFactor, 16 * widthFactor);
+  const roadWidth = scaleWidth(2.2 * widthFactor, 13 * widthFactor);
   return {
     id,
     data: toFeatureCollection(geometry),

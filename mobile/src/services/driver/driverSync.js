@@ -15,7 +15,7 @@ export function createDriverSync({ backgroundLocation, clock, server, tokenStore
   const client = createApiClient({ ...server, getToken: tokenStore.read });
   const actionQueue = createActionQueue(client);
   const positionQueue = createPositionQueue(client);
-  const noticeStore = createPersistedStore('driver.notices', { dismissedRideIds: [] });
+  const noticeStore = createPersistedStore('driver.notices', { dismissedIds: [] });
   let lastTimestampMs = -Infinity;
 
   // Location updates are the only wake-up of a locked phone. They therefore continue, unrecorded,

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Divider, EmptyState, QueryState } from '../../../../components';
+import { Column, Divider, QueryState } from '../../../../components';
 import { MIN_SEARCH_LENGTH, useLocationSearch } from '../../../../hooks/area';
 import { useDebouncedValue } from '../../../../hooks/debounce';
 import { createStyles } from '../../../../styles/theme';
 import { LocationRow, SearchResultRow } from './LocationRow';
 import { LocationSkeleton } from './LocationSkeleton';
+import { NoResults } from './NoResults';
 import { Suggestions } from './Suggestions';
 
 const SEARCH_DELAY_MS = 150;
@@ -43,17 +44,7 @@ export function SearchResults({ picker }) {
 }
 
 function ResultList({ results, onSelect }) {
-  const { t } = useTranslation();
-  if (results.length === 0) {
-    return (
-      <EmptyState
-        icon="search-off"
-        tone="neutral"
-        title={t('booking.picker.noResultsTitle')}
-        message={t('booking.picker.noResultsMessage')}
-      />
-    );
-  }
+  if (results.length === 0) return <NoResults onSelect={onSelect} />;
   return (
     <Column>
       {results.map((result, index) => (

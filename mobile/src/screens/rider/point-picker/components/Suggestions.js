@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, ConfirmSheet, IconButton, Text } from '../../../../components';
+import { ConfirmSheet, IconButton } from '../../../../components';
 import { useArea } from '../../../../hooks/area';
 import { useDeleteSavedLocation, useUserLocations } from '../../../../hooks/userLocations';
 import { LocationRow, SearchResultRow } from './LocationRow';
+import { LocationSection } from './LocationSection';
 
 /** Saved and recent locations, airports and stations. Each is confirmed by one press. */
 export function Suggestions({ picker }) {
@@ -14,7 +15,7 @@ export function Suggestions({ picker }) {
     locations.filter((location) => !picker.isOtherEnd(location));
   return (
     <>
-      <Section title={t('booking.picker.saved')}>
+      <LocationSection title={t('booking.picker.saved')}>
         {listSelectable(userLocations?.saved).map((location) => (
           <SavedLocationRow
             key={location.id}
@@ -22,8 +23,8 @@ export function Suggestions({ picker }) {
             onPress={() => picker.confirmLocation(location)}
           />
         ))}
-      </Section>
-      <Section title={t('booking.picker.recent')}>
+      </LocationSection>
+      <LocationSection title={t('booking.picker.recent')}>
         {listSelectable(userLocations?.recent).map((location, index) => (
           <LocationRow
             key={index}
@@ -33,8 +34,8 @@ export function Suggestions({ picker }) {
             onPress={() => picker.confirmLocation(location)}
           />
         ))}
-      </Section>
-      <Section title={t('booking.picker.destinations')}>
+      </LocationSection>
+      <LocationSection title={t('booking.picker.destinations')}>
         {listSelectable(area?.destinations).map((destination) => (
           <SearchResultRow
             key={destination.id}
@@ -42,20 +43,8 @@ export function Suggestions({ picker }) {
             onPress={() => picker.selectSearchResult(destination)}
           />
         ))}
-      </Section>
+      </LocationSection>
     </>
-  );
-}
-
-function Section({ title, children }) {
-  if (children.length === 0) return null;
-  return (
-    <Column>
-      <Text variant="smallStrong" color="textSecondary" role="heading">
-        {title}
-      </Text>
-      {children}
-    </Column>
   );
 }
 

@@ -18,7 +18,7 @@ const SERVICE_ICONS = {
   airport: 'flight',
   station: 'train',
 };
-const TILE_HEIGHT = 80;
+const TILE_HEIGHT = 60;
 
 export function ServiceTiles({ quote, selectedOption }) {
   const { t } = useTranslation();
@@ -78,13 +78,19 @@ function ServiceTile({ option, description, isSelected, onPress }) {
       style={[styles.tile, !available && styles.unavailable, isSelected && styles.selected]}
       onPress={onPress}
     >
-      <Row justify="space-between">
-        <Icon name={SERVICE_ICONS[service]} color={available ? 'accent' : 'textSecondary'} />
+      <Row gap={null} justify="space-between" canWrap>
+        <Row gap="xs">
+          <Icon
+            name={SERVICE_ICONS[service]}
+            size={18}
+            color={available ? 'accent' : 'textSecondary'}
+          />
+          <Text variant="smallStrong" color={available ? 'text' : 'neutral'}>
+            {name}
+          </Text>
+        </Row>
         {available && <Text variant="smallStrong">{priceText}</Text>}
       </Row>
-      <Text variant="smallStrong" color={available ? 'text' : 'neutral'}>
-        {name}
-      </Text>
       <Text variant="caption" color={available ? 'textSecondary' : 'neutral'}>
         {description}
       </Text>
