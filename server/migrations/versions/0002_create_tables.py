@@ -1077,9 +1077,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
         sa.Column("reason", sa.String(), nullable=True),
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["profile.id"], name=op.f("fk_ride_event_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["profile.id"], name=op.f("fk_ride_event_driver_id")
+        ),
         sa.ForeignKeyConstraint(
             ["ride_id"],
             ["ride.id"],

@@ -156,5 +156,7 @@ class RideEvent(Table, table=True):
     kind: RideEventKind = Field(sa_type=create_enum_type(RideEventKind))
     # NULL when a job caused the event.
     actor_id: UUID | None = Field(default=None, foreign_key="profile.id")
+    # The ride's driver at the time of the event.
+    driver_id: UUID | None = Field(default=None, foreign_key="profile.id")
     reason: str | None = None
     occurred_at: datetime

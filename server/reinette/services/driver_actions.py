@@ -64,15 +64,15 @@ async def submit_driver_action(
 
 
 async def lock_driver_ride(session: AsyncSession, driver_id: UUID, ride_id: UUID) -> Ride:
-    """Lock a ride that is the driver's, or that was when the driver last acted on it."""
+    """Lock a ride that is the driver's, or that was before a reassignment."""
     ride = await session.get(Ride, ride_id, with_for_update=True)
     if ride is None:
         raise NotFoundError
     if ride.driver_id != driver_id:
-        earlier_actions = select(DriverAction.id).where(
-            DriverAction.ride_id == ride_id, DriverAction.driver_id == driver_id
+        earlier_events = select(RideEvent.id).where(
+            RideEvent.ride_id == ride_id, RideEvent.driver_id == driver_id
         )
-        if (await session.exec(earlier_actions)).first() is None:
+        if (await session.exec(earlier_events)).first() is None:
             raise NotFoundError
     return ride
 

@@ -51,7 +51,12 @@ async def record_ride_event(
     Notifications quote the price, times, driver and vehicle of `ride`, so update those first.
     """
     event = RideEvent(
-        ride_id=ride.id, kind=kind, actor_id=actor_id, reason=reason, occurred_at=occurred_at
+        ride_id=ride.id,
+        kind=kind,
+        actor_id=actor_id,
+        driver_id=ride.driver_id,
+        reason=reason,
+        occurred_at=occurred_at,
     )
     session.add(event)
     publish_ride_changed(session, ride)

@@ -10,7 +10,7 @@ from reinette.models.rides import RideEvent, RideEventKind
 from reinette.rules.driver_actions import DriverActionKind
 from reinette.services import trips
 from tests.factories.driver import book_assigned_ride, cancel_as_rider, perform_actions, post_action
-from tests.factories.fleet import create_vehicle
+from tests.factories.fleet import create_vehicle, post_assignment
 from tests.factories.rides import fetch_ride_detail
 
 ACTIONS_TO_REACH_STATE = {
@@ -233,3 +233,14 @@ async def test_receipt_of_a_queued_drop_off_is_dated_when_it_is_issued(
 
     async with context.database.read() as session:
         assert (await session.exec(select(Receipt.issued_at))).all() == [clock.now()]
+
+
+async def test_first_action_after_a_reassignment_is_flagged(
+    context, client, operator, driver, ride
+):
+    other_vehicle = await create_vehicle(context)
+    await post_assignment(client, operator, ride, other_vehicle, is_reassignment=True)
+
+    response = await post_action(client, driver, ride.id, "start")
+
+    assert response.json() == {"outcome": "conflict"}
