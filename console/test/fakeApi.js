@@ -6,7 +6,7 @@ export const NOW = '2027-01-14T09:00:00Z';
 export const OPERATOR = { id: 'operator-1', role: 'operator', name: 'Hélène Roux' };
 
 const NO_ROADS = { type: 'MultiLineString', coordinates: [] };
-export const AREA = {
+const AREA = {
   bounds: [6.3, 44.7, 6.9, 45.2],
   outline: { type: 'MultiPolygon', coordinates: [] },
   roads: { major: NO_ROADS, minor: NO_ROADS },

@@ -1,13 +1,8 @@
-import {
-  chooseRoute,
-  continueToPayment,
-  getButton,
-  getVisibleText,
-  pressBook,
-} from '../support/bookingFlow.js';
+import { chooseRoute, continueToPayment, pressBook } from '../support/bookingFlow.js';
 import { expect, test } from '../support/fixtures.js';
 import { createVehicle } from '../support/fleet.js';
 import { enterNewCard, saveCard } from '../support/money.js';
+import { getButton, getVisibleText, openTab } from '../support/page.js';
 import { bookRide, setFlatPrice } from '../support/rides.js';
 import { signUp } from '../support/signIn.js';
 
@@ -146,7 +141,7 @@ test('check 12: offline, My rides shows cached rides and Book is disabled', asyn
   await getVisibleText(page, /^Next ride/).waitFor();
 
   await page.context().setOffline(true);
-  await page.getByRole('tab', { name: 'My rides' }).click();
+  await openTab(page, 'My rides');
 
   await expect(getVisibleText(page, /^You are offline/)).toBeVisible();
   await expect(getButton(page, /Private · 1 passenger/)).toContainText('Briançon station');

@@ -3,6 +3,7 @@ import { enterCallerRide, enterRoute } from '../support/callerBooking.js';
 import { expect, test } from '../support/fixtures.js';
 import { createVehicle } from '../support/fleet.js';
 import { saveCard, setPaymentMode, topUp } from '../support/money.js';
+import { clickButton } from '../support/page.js';
 import { bookRide, setFlatPrice } from '../support/rides.js';
 
 let operator;
@@ -13,8 +14,6 @@ test.beforeEach(async ({ server }) => {
   rider = await server.signIn({ name: 'Camille Faure', phone: '+33639987788' });
   await createVehicle(server);
 });
-
-const clickButton = (scope, name) => scope.getByRole('button', { name }).click();
 
 test('an operator signs in with the e-mailed code', async ({ server, openConsole }) => {
   const page = await openConsole(null, { path: '/staff' });

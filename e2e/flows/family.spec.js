@@ -1,8 +1,6 @@
 import {
   chooseRoute,
   continueToPayment,
-  getButton,
-  getVisibleText,
   pressBook,
   selectMeetingPoint,
 } from '../support/bookingFlow.js';
@@ -11,13 +9,13 @@ import { addChild, createChild } from '../support/family.js';
 import { expect, test } from '../support/fixtures.js';
 import { assignRide, createVehicle } from '../support/fleet.js';
 import { saveCard, topUp } from '../support/money.js';
+import { getButton, getVisibleText, openTab } from '../support/page.js';
 import { bookRide, setFlatPrice } from '../support/rides.js';
 
 const ARRIVAL_TIMEOUT_MS = 30_000;
 const ARRIVAL_PATTERN = /^Léa arrived at Briançon station at 12:1\d\.$/;
 
 const signInParent = (server) => server.signIn({ name: 'Claire Martin' });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function openInbox(page) {
   await openTab(page, 'Account');

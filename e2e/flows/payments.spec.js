@@ -1,14 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures.js';
 import { buyPlan, enterNewCard, saveCard, setPaymentMode, topUp } from '../support/money.js';
+import { openTab } from '../support/page.js';
 
 async function openAccountItem(page, name) {
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await page.getByRole('button', { name }).click();
 }
 
 async function openPurchaseSheet(page) {
-  await page.getByRole('tab', { name: 'Membership' }).click();
+  await openTab(page, 'Membership');
   await page.getByRole('button', { name: 'Choose 30 days' }).click();
 }
 
@@ -87,7 +88,7 @@ test('a member sees that the gift folder was sent', async ({ server, openApp, op
   const rider = await server.signIn({ name: 'Camille Faure' });
   await buyPlan(rider);
   const app = await openApp(rider);
-  await app.getByRole('tab', { name: 'Membership' }).click();
+  await openTab(app, 'Membership');
   await expect(app.getByText('Being prepared')).toBeVisible();
   const operator = await server.signIn({ role: 'operator', name: 'Hélène Roux' });
   const page = await openConsole(operator, { path: '/memberships' });

@@ -1,12 +1,11 @@
 import {
   choosePickup,
-  getButton,
-  getVisibleText,
   selectMeetingPoint,
   tapMapNearSelection,
   tapMapOutsideArea,
 } from '../support/bookingFlow.js';
 import { expect, test } from '../support/fixtures.js';
+import { getButton, getVisibleText } from '../support/page.js';
 
 async function openDropoffPicker({ server, openApp }) {
   const page = await openApp(await server.signIn());

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { navigateTo } from '../support/capture.js';
 import { performActions, postPosition } from '../support/driving.js';
 import { expect, test } from '../support/fixtures.js';
 import { assignRide, createVehicle } from '../support/fleet.js';
+import { navigateTo, getExactButton, openTab } from '../support/page.js';
 import { bookRide, setFlatPrice } from '../support/rides.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getHeading = (page, name) => page.getByRole('heading', { name });
 
 async function arrangeRide(server, fields) {
@@ -28,7 +27,7 @@ test('a ride goes through rider, operator and driver to a receipt', async ({
 }) => {
   const { driver, rider, ride } = await arrangeRide(server);
   const riderPage = await openApp(rider);
-  await riderPage.getByRole('tab', { name: 'My rides' }).click();
+  await openTab(riderPage, 'My rides');
   await riderPage
     .getByRole('button', { name: /Confirmed/ })
     .last()
@@ -44,21 +43,21 @@ test('a ride goes through rider, operator and driver to a receipt', async ({
   await expect(riderPage.getByText('GH-205-RT')).toBeVisible();
 
   const driverPage = await openApp(driver);
-  await getButton(driverPage, 'Accept').click();
-  await getButton(driverPage, 'Start ride').click();
+  await getExactButton(driverPage, 'Accept').click();
+  await getExactButton(driverPage, 'Start ride').click();
   await expect(driverPage.getByText('Sharing position')).toBeVisible();
   await expect(getHeading(riderPage, /^Arriving in \d+\smin$/)).toBeVisible();
   await expect(riderPage.getByRole('img', { name: /vehicle/i })).toBeVisible();
 
-  await getButton(driverPage, 'Arrived').click();
+  await getExactButton(driverPage, 'Arrived').click();
   await expect(getHeading(riderPage, 'Julien is here')).toBeVisible();
-  await getButton(driverPage, 'Picked up').click();
+  await getExactButton(driverPage, 'Picked up').click();
   await expect(getHeading(riderPage, /to go$/)).toBeVisible();
-  await getButton(driverPage, 'Dropped off').click();
+  await getExactButton(driverPage, 'Dropped off').click();
   await expect(getHeading(riderPage, /^Arrived at/)).toBeVisible();
 
   const downloadPromise = riderPage.waitForEvent('download');
-  await getButton(riderPage, 'Receipt').click();
+  await getExactButton(riderPage, 'Receipt').click();
   const download = await downloadPromise;
   expect(download.suggestedFilename()).toBe(`reinette-${ride.reference}.pdf`);
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-[^]+%%EOF\s*$/);
@@ -101,10 +100,11 @@ test('a driver finishes a ride without coverage, and each step is recorded once'
   await assignRide(server, ride);
   await performActions(driver, ride.id, 'start');
   const page = await openApp(driver);
-  await getButton(page, 'Arrived').waitFor();
+  await getExactButton(page, 'Arrived').waitFor();
 
   await page.context().setOffline(true);
-  for (const name of ['Arrived', 'Picked up', 'Dropped off']) await getButton(page, name).click();
+  for (const name of ['Arrived', 'Picked up', 'Dropped off'])
+    await getExactButton(page, name).click();
   await expect(page.getByText('3 updates to send')).toBeVisible();
   await page.context().setOffline(false);
 
@@ -120,11 +120,11 @@ test('a ride cancelled while the driver is disconnected disappears with a notice
   const { driver, rider, ride } = await arrangeRide(server);
   await assignRide(server, ride);
   const driverPage = await openApp(driver);
-  await getButton(driverPage, 'Accept').waitFor();
+  await getExactButton(driverPage, 'Accept').waitFor();
   await driverPage.context().setOffline(true);
 
   const riderPage = await openRideStatus(openApp, rider, ride);
-  await getButton(riderPage, 'Cancel').click();
+  await getExactButton(riderPage, 'Cancel').click();
   await riderPage.getByRole('button', { name: /^Cancel and pay 9.57/ }).click();
   await getHeading(riderPage, 'Ride cancelled').waitFor();
   await driverPage.context().setOffline(false);
@@ -137,7 +137,7 @@ test('the debug panel drives a confirmed ride to its end', async ({ server, open
   const { rider, ride } = await arrangeRide(server, { dropoff: { lat: 44.9261, lng: 6.6073 } });
   const page = await openRideStatus(openApp, rider, ride);
 
-  await getButton(page, 'Debug panel').click();
+  await getExactButton(page, 'Debug panel').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /Chantemerle →/ })

@@ -3,15 +3,14 @@ import {
   choosePickupTime,
   chooseRoute,
   continueToPayment,
-  getButton,
   getService,
-  getVisibleText,
   pressBook,
   turnOnSharing,
 } from '../support/bookingFlow.js';
 import { expect, test } from '../support/fixtures.js';
 import { createVehicle } from '../support/fleet.js';
 import { buyPlan, saveCard } from '../support/money.js';
+import { getButton, getVisibleText } from '../support/page.js';
 import { PICKUP_TIME, bookRide, setFlatPrice } from '../support/rides.js';
 
 const TUESDAY_NIGHT = '2027-01-19T22:00';

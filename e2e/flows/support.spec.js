@@ -1,7 +1,6 @@
-import { getButton, getVisibleText } from '../support/bookingFlow.js';
-import { navigateTo } from '../support/capture.js';
 import { expect, test } from '../support/fixtures.js';
 import { createVehicle } from '../support/fleet.js';
+import { getButton, getVisibleText, navigateTo } from '../support/page.js';
 import { bookRide } from '../support/rides.js';
 
 async function sendMessage(page, text) {

@@ -1,7 +1,8 @@
-import { defineAppScreen, navigateTo } from '../support/capture.js';
+import { defineAppScreen } from '../support/capture.js';
+import { navigateTo, openTab } from '../support/page.js';
 
 const user = { email: 'camille@example.com' };
-const openAccount = ({ page }) => page.getByRole('tab', { name: 'Account' }).click();
+const openAccount = ({ page }) => openTab(page, 'Account');
 
 defineAppScreen('account', { user, open: openAccount });
 

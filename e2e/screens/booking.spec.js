@@ -3,7 +3,6 @@ import {
   choosePickupTime,
   chooseRoute,
   continueToPayment,
-  getButton,
   pressBook,
   selectMeetingPoint,
   tapMapNearSelection,
@@ -11,10 +10,11 @@ import {
   turnOnSharing,
   typeSearch,
 } from '../support/bookingFlow.js';
-import { defineAppScreen, navigateTo } from '../support/capture.js';
+import { defineAppScreen } from '../support/capture.js';
 import { performActions } from '../support/driving.js';
 import { assignRide, createVehicle } from '../support/fleet.js';
 import { buyPlan, saveCard, topUp } from '../support/money.js';
+import { navigateTo, getButton, openTab } from '../support/page.js';
 import {
   BRIANCON_STATION,
   DECLINED_CARD_PAYER,
@@ -74,6 +74,7 @@ async function arrangeMatch({ server, user }) {
   return { partner, ride, path: new URL(url).pathname };
 }
 
+/** Unlike `arrangeMatch`, returns no `path`, so the app opens on Home. */
 async function arrangeOptions(context) {
   await arrangeMatch(context);
 }
@@ -83,6 +84,14 @@ async function openSharedOptions({ page }) {
   await choosePickupTime(page, '2027-01-14T17:30');
   await getButton(page, 'More: Passengers').click();
   await turnOnSharing(page);
+}
+
+async function bookWithoutResponse({ page, server }) {
+  await page.route(`${server.url}/rides`, (route) => route.abort());
+  await chooseRoute(page);
+  await continueToPayment(page);
+  await pressBook(page);
+  await getButton(page, 'Retry').waitFor();
 }
 
 const openPicker = (page) => navigateTo(page, 'PointPicker', { end: 'dropoff' });
@@ -170,23 +179,13 @@ defineAppScreen('payment-confirm', {
 
 defineAppScreen('payment-confirm-retry', {
   arrange: arrangeMember,
-  async open({ page, server }) {
-    await page.route(`${server.url}/rides`, (route) => route.abort());
-    await chooseRoute(page);
-    await continueToPayment(page);
-    await pressBook(page);
-    await getButton(page, 'Retry').waitFor();
-  },
+  open: bookWithoutResponse,
 });
 
 defineAppScreen('home-pending-booking', {
   arrange: arrangeMember,
   async open({ page, server }) {
-    await page.route(`${server.url}/rides`, (route) => route.abort());
-    await chooseRoute(page);
-    await continueToPayment(page);
-    await pressBook(page);
-    await getButton(page, 'Retry').waitFor();
+    await bookWithoutResponse({ page, server });
     await page.reload();
     await getButton(page, 'Discard').waitFor();
   },
@@ -201,13 +200,13 @@ defineAppScreen('my-rides', {
   arrange: arrangeRides,
   hasEmptyState: true,
   dataPath: /^\/rides$/,
-  open: ({ page }) => page.getByRole('tab', { name: 'My rides' }).click(),
+  open: ({ page }) => openTab(page, 'My rides'),
 });
 
 defineAppScreen('my-rides-past', {
   arrange: arrangeHistory,
   async open({ page }) {
-    await page.getByRole('tab', { name: 'My rides' }).click();
+    await openTab(page, 'My rides');
     await page.getByRole('radio', { name: 'Past' }).click();
   },
 });

@@ -3,12 +3,8 @@ import { defineConsoleScreen } from '../support/capture.js';
 import { test } from '../support/fixtures.js';
 import { assignRide, createVehicle } from '../support/fleet.js';
 import { buyPlan, saveCard, topUp } from '../support/money.js';
+import { clickButton } from '../support/page.js';
 import { bookRide, DECLINED_CARD_PAYER, setFlatPrice } from '../support/rides.js';
-
-const clickButton =
-  (name) =>
-  ({ page }) =>
-    page.getByRole('button', { name }).first().click();
 
 async function createCustomer(server) {
   await createVehicle(server);
@@ -70,7 +66,7 @@ defineConsoleScreen('ride-cancellation', {
   arrange: async ({ server }) => ({
     path: `/rides/${(await bookRide(await createCustomer(server))).id}`,
   }),
-  open: clickButton('Cancel the ride'),
+  open: ({ page }) => clickButton(page, 'Cancel the ride'),
 });
 
 defineConsoleScreen('customer-detail', {
@@ -83,10 +79,13 @@ defineConsoleScreen('customer-detail', {
   },
 });
 
-defineConsoleScreen('customer-form', { path: '/customers', open: clickButton('Add a customer') });
+defineConsoleScreen('customer-form', {
+  path: '/customers',
+  open: ({ page }) => clickButton(page, 'Add a customer'),
+});
 defineConsoleScreen('caller-booking-start', {
   path: '/rides',
-  open: clickButton('Book for a caller'),
+  open: ({ page }) => clickButton(page, 'Book for a caller'),
 });
 
 defineConsoleScreen('caller-booking', {

@@ -1,9 +1,9 @@
-import { getButton } from '../support/bookingFlow.js';
-import { defineAppScreen, navigateTo } from '../support/capture.js';
+import { defineAppScreen } from '../support/capture.js';
 import { performActions } from '../support/driving.js';
 import { addChild, createChild } from '../support/family.js';
 import { assignRide, createVehicle } from '../support/fleet.js';
 import { topUp } from '../support/money.js';
+import { navigateTo, getButton, openTab } from '../support/page.js';
 import { BRIANCON_STATION, CHANTEMERLE, bookRide } from '../support/rides.js';
 
 const PARENT = { name: 'Claire Martin' };
@@ -40,7 +40,7 @@ const openWithChild =
   ({ page, data }) =>
     navigateTo(page, name, { childId: data.childId });
 
-const openFamily = ({ page }) => page.getByRole('tab', { name: 'Family' }).click();
+const openFamily = ({ page }) => openTab(page, 'Family');
 
 defineAppScreen('family', {
   user: PARENT,
@@ -124,5 +124,5 @@ defineAppScreen('inbox', {
 defineAppScreen('inbox-child', {
   user: PARENT,
   arrange: async (context) => ({ user: (await arrangeFamily(context)).lea }),
-  open: ({ page }) => page.getByRole('tab', { name: 'Messages' }).click(),
+  open: ({ page }) => openTab(page, 'Messages'),
 });

@@ -1,6 +1,7 @@
 import { defineConsoleScreen } from '../support/capture.js';
 import { performActions, postPosition } from '../support/driving.js';
 import { assignRide, createVehicle } from '../support/fleet.js';
+import { clickButton } from '../support/page.js';
 import {
   BRIANCON_STATION,
   CHANTEMERLE,
@@ -37,31 +38,35 @@ async function arrangeFleet({ server }) {
 
 async function arrangeMorning({ server }) {
   const { vehicles } = await arrangeFleet({ server });
-  async function book(name, time, pickup, dropoff, fields) {
+  async function bookRideAt(name, time, pickup, dropoff, fields) {
     const scheduled_at = `2027-01-14T${time}+01:00`;
     return bookRide(await server.signIn({ name }), { scheduled_at, pickup, dropoff, ...fields });
   }
-  async function start(ride, point) {
+  async function startRide(ride, point) {
     const trip = await assignRide(server, ride);
     const { driver } = vehicles.find(({ id }) => id === trip.suggestion.vehicle_id);
     await performActions(driver, ride.id, 'start', 'pick_up');
     await postPosition(server, driver, { point });
   }
-  await start(await book('Léa Garnier', '10:04', BRIANCON_STATION, LE_MONETIER), VILLENEUVE);
-  await start(await book('Tom Price', '10:06', PROREL_GONDOLA, MONTGENEVRE), LA_VACHETTE);
-  await book('Camille Faure', '10:45', PROREL_GONDOLA, VILLENEUVE, { passengers: 4, ski_count: 4 });
-  await book('Hugo Marin', '11:10', LE_MONETIER, BRIANCON_STATION);
-  await book('Anna Weber', '11:15', CHANTEMERLE, BRIANCON_STATION, {
+  await startRide(
+    await bookRideAt('Léa Garnier', '10:04', BRIANCON_STATION, LE_MONETIER),
+    VILLENEUVE,
+  );
+  await startRide(await bookRideAt('Tom Price', '10:06', PROREL_GONDOLA, MONTGENEVRE), LA_VACHETTE);
+  await bookRideAt('Camille Faure', '10:45', PROREL_GONDOLA, VILLENEUVE, {
+    passengers: 4,
+    ski_count: 4,
+  });
+  await bookRideAt('Hugo Marin', '11:10', LE_MONETIER, BRIANCON_STATION);
+  await bookRideAt('Anna Weber', '11:15', CHANTEMERLE, BRIANCON_STATION, {
     shared: true,
     passengers: 2,
     note: 'Two large suitcases',
   });
-  await book('Noé Vidal', '11:20', CHANTEMERLE, BRIANCON_STATION, { shared: true });
-  await book('Emma Clarke', '11:25', MONTGENEVRE, NEVACHE, { passengers: 2 });
+  await bookRideAt('Noé Vidal', '11:20', CHANTEMERLE, BRIANCON_STATION, { shared: true });
+  await bookRideAt('Emma Clarke', '11:25', MONTGENEVRE, NEVACHE, { passengers: 2 });
   return { vehicles };
 }
-
-const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 defineConsoleScreen('dispatch', {
   path: '/dispatch',

@@ -1,7 +1,8 @@
-import { defineAppScreen, defineConsoleScreen, navigateTo } from '../support/capture.js';
+import { defineAppScreen, defineConsoleScreen } from '../support/capture.js';
 import { createChild } from '../support/family.js';
 import { createVehicle } from '../support/fleet.js';
 import { buyPlan, enterNewCard, saveCard, topUp } from '../support/money.js';
+import { navigateTo } from '../support/page.js';
 import { bookRide } from '../support/rides.js';
 
 const openMembership = ({ page }) => navigateTo(page, 'Tabs', { screen: 'Membership' });

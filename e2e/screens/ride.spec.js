@@ -1,15 +1,14 @@
-import { defineAppScreen, navigateTo } from '../support/capture.js';
+import { defineAppScreen } from '../support/capture.js';
 import { performActions, postPosition } from '../support/driving.js';
 import { createChild } from '../support/family.js';
 import { assignRide, createVehicle } from '../support/fleet.js';
 import { topUp } from '../support/money.js';
+import { navigateTo, getExactButton, openTab } from '../support/page.js';
 import { DECLINED_CARD_PAYER, bookRide } from '../support/rides.js';
 
 const LOAD = { passengers: 2, ski_count: 2 };
 const NEAR_BRIANCON = { lat: 44.9261, lng: 6.6073 };
 const NO_SHOW_TIME = '2027-01-14T11:11:00Z';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Books a ride and, if `actions` is given, assigns it and performs them as its driver. */
 async function arrangeRide({ server, user }, { fields, actions, position } = {}) {
@@ -85,14 +84,14 @@ defineRideStatus('details', {
   fields: { note: 'We are next to the ski hire shop.' },
   actions: ['start', 'arrive', 'pick_up', 'drop_off'],
   async open(page) {
-    await getButton(page, 'Details').click();
+    await getExactButton(page, 'Details').click();
     await page.getByRole('button', { name: 'Details', expanded: true }).waitFor();
     await page.getByText('Dropped off').scrollIntoViewIfNeeded();
   },
 });
 defineRideStatus('cancel-sheet', {
   actions: [],
-  open: (page) => getButton(page, 'Cancel').click(),
+  open: (page) => getExactButton(page, 'Cancel').click(),
 });
 defineRideStatus('cancelled', {
   async after({ server, ride }) {
@@ -143,5 +142,5 @@ defineDriverScreen('driver-rides', {
     }
     await user.post(`/rides/${rides[1].id}/cancel`, { expected_fee_cents: 957 });
   },
-  screen: { open: ({ page }) => page.getByRole('tab', { name: 'Rides' }).click() },
+  screen: { open: ({ page }) => openTab(page, 'Rides') },
 });

@@ -1,6 +1,6 @@
-import { getButton } from '../support/bookingFlow.js';
-import { defineAppScreen, defineConsoleScreen, navigateTo } from '../support/capture.js';
+import { defineAppScreen, defineConsoleScreen } from '../support/capture.js';
 import { createVehicle } from '../support/fleet.js';
+import { getButton, navigateTo } from '../support/page.js';
 import { bookRide } from '../support/rides.js';
 
 const sendMessage = (user, body, ride) =>

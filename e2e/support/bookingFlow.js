@@ -1,5 +1,6 @@
 // Steps through the app's booking screens, in English.
 import { expect } from '@playwright/test';
+import { getButton, getVisibleText } from './page.js';
 
 const TILE_SIZE_PX = 512;
 const PICKER_ZOOM = 15.2;
@@ -7,11 +8,6 @@ const EARTH_CIRCUMFERENCE_M = 40_075_017;
 const VALLEY_LATITUDE_RAD = (44.9 * Math.PI) / 180;
 const PICKER_PIXELS_PER_METRE =
   (TILE_SIZE_PX * 2 ** PICKER_ZOOM) / (EARTH_CIRCUMFERENCE_M * Math.cos(VALLEY_LATITUDE_RAD));
-
-/** Earlier screens of the stack stay in the page, hidden. */
-export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
-
-export const getButton = (page, name) => page.getByRole('button', { name });
 
 export const getService = (page, name) =>
   page.getByRole('radio', { name: new RegExp(`^${name},`) });

@@ -1,5 +1,5 @@
 /** Searches in the console's field called `label`, and selects the first result. */
-export async function selectSearchResult(page, label, text) {
+async function selectSearchResult(page, label, text) {
   await page.getByRole('combobox', { name: label, exact: true }).fill(text);
   await page.getByRole('listbox').getByRole('option', { disabled: false }).first().click();
 }

@@ -33,10 +33,6 @@ const CLIENTS = {
   },
 };
 
-export function navigateTo(page, name, params) {
-  return page.evaluate((route) => window.preview.navigationRef.navigate(...route), [name, params]);
-}
-
 /** Waits for skeletons and spinners to end. A map sets `aria-busy` until it is idle. */
 async function waitUntilLoaded(page) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -1,12 +1,12 @@
+import { NEW_CARD_PAYER } from './money.js';
+
 export const CHANTEMERLE = { lat: 44.9346, lng: 6.5873 };
 export const BRIANCON_STATION = { lat: 44.8892, lng: 6.633 };
 export const LE_MONETIER = { lat: 44.9763, lng: 6.5073 };
 export const MONTGENEVRE = { lat: 44.9317, lng: 6.7257 };
-export const TURIN_AIRPORT = { lat: 45.2008, lng: 7.6496 };
 
 // 12:00 in the valley, two hours after the server's start time.
 export const PICKUP_TIME = '2027-01-14T11:00:00Z';
-export const CARD_PAYER = { method: 'new_card', card_token: 'fake_visa_4242_1230' };
 export const DECLINED_CARD_PAYER = { method: 'new_card', card_token: 'fake_visa_0002_1230' };
 
 /**
@@ -19,7 +19,7 @@ export async function bookRide(user, fields = {}) {
     dropoff: BRIANCON_STATION,
     scheduled_at: PICKUP_TIME,
     service: 'private',
-    payer: user.role === 'child' ? { method: 'credit' } : CARD_PAYER,
+    payer: user.role === 'child' ? { method: 'credit' } : NEW_CARD_PAYER,
     accepts_fallback: true,
     ...fields,
   };

@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 import { SERVER_DIRECTORY, findPython } from '../../scripts/environment.mjs';
 
 // A Thursday in school term, 10:00 in the valley.
-export const START_TIME = '2027-01-14T09:00:00Z';
+const START_TIME = '2027-01-14T09:00:00Z';
 const STARTUP_TIMEOUT_MS = 120_000;
 
 async function findFreePort() {

@@ -1,14 +1,8 @@
 // Steps through the booking screens, shared by their tests.
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from './buttons';
 import { buildPastRide } from './fixtures/rides';
 import { advanceTime, renderApp } from './renderApp';
-
-export const findButton = (name) => screen.findByRole('button', { name });
-
-export async function pressButton(user, name) {
-  await user.press(await findButton(name));
-  await advanceTime(50);
-}
 
 export async function pressMap(point) {
   fireEvent.press(screen.getByTestId('map'), point);

@@ -14,13 +14,13 @@ export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function settleApp() {
+async function flushUpdates() {
   for (let round = 0; round < 3; round += 1) await advanceTime(10);
 }
 
 export async function navigateTo(name, params) {
   await act(async () => navigationRef.navigate(name, params));
-  await settleApp();
+  await flushUpdates();
 }
 
 /**
@@ -43,7 +43,7 @@ export async function renderApp({
     ...adapterOverrides,
   });
   render(<App adapters={adapters} />);
-  await settleApp();
+  await flushUpdates();
   if (route) await navigateTo(...route);
   return { server, adapters, user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
 }

@@ -1,10 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { apiClient } from '../services/apiClient';
+import { fetchArea, fetchDestinations, fetchMeetingPoints } from '../services/areaApi';
 
 export function useArea() {
   return useQuery({
     queryKey: ['area'],
-    queryFn: () => apiClient.get('/area'),
+    queryFn: fetchArea,
     staleTime: Infinity,
   });
+}
+
+export function useMeetingPoints() {
+  return useQuery({ queryKey: ['area', 'meetingPoints'], queryFn: fetchMeetingPoints });
+}
+
+export function useDestinations() {
+  return useQuery({ queryKey: ['area', 'destinations'], queryFn: fetchDestinations });
 }

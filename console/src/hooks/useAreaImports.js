@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { getAreaData, getImport, listImports, uploadImportFile } from '../services/areaApi';
+import { fetchAreaData, fetchImport, fetchImports, uploadImportFile } from '../services/areaApi';
 import { useAction } from './useAction';
 import { usePaginatedQuery } from './usePaginatedQuery';
 
@@ -9,13 +9,13 @@ const POLL_INTERVAL_MS = 700;
 const isRunning = (areaImport) => areaImport.state === 'running';
 
 export function useAreaData() {
-  return useQuery({ queryKey: ['area', 'data'], queryFn: getAreaData });
+  return useQuery({ queryKey: ['area', 'data'], queryFn: fetchAreaData });
 }
 
 export function useImportList() {
   return usePaginatedQuery({
     queryKey: ['area', 'imports'],
-    fetchPage: listImports,
+    fetchPage: fetchImports,
     refetchInterval: ({ state }) => (state.data?.items.some(isRunning) ? POLL_INTERVAL_MS : false),
   });
 }
@@ -24,7 +24,7 @@ export function useImportList() {
 export function useTrackedImport(initialImport) {
   return useQuery({
     queryKey: ['area', 'import', initialImport.id],
-    queryFn: () => getImport(initialImport.id),
+    queryFn: () => fetchImport(initialImport.id),
     initialData: initialImport,
     refetchInterval: ({ state }) => (isRunning(state.data) ? POLL_INTERVAL_MS : false),
   }).data;

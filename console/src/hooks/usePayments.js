@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { getCompany, getPaymentOverview, listPayments } from '../services/paymentsApi';
+import { fetchCompany, fetchPaymentOverview, fetchPayments } from '../services/paymentsApi';
 import { usePaginatedQuery } from './usePaginatedQuery';
 
 // Top-ups and the gateway's answers send operators no live event.
@@ -12,7 +12,7 @@ const LIVE_OPTIONS = {
 export function usePaymentList(params) {
   return usePaginatedQuery({
     queryKey: ['payments', 'list'],
-    fetchPage: listPayments,
+    fetchPage: fetchPayments,
     params,
     ...LIVE_OPTIONS,
   });
@@ -21,11 +21,11 @@ export function usePaymentList(params) {
 export function usePaymentOverview() {
   return useQuery({
     queryKey: ['payments', 'overview'],
-    queryFn: getPaymentOverview,
+    queryFn: fetchPaymentOverview,
     ...LIVE_OPTIONS,
   });
 }
 
 export function useCompany() {
-  return useQuery({ queryKey: ['payments', 'company'], queryFn: getCompany });
+  return useQuery({ queryKey: ['payments', 'company'], queryFn: fetchCompany });
 }

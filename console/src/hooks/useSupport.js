@@ -1,6 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchRides } from '../services/ridesApi';
-import { fetchMessages, fetchThread, fetchThreads } from '../services/supportApi';
+import {
+  fetchMessages,
+  fetchSupportSummary,
+  fetchThread,
+  fetchThreads,
+} from '../services/supportApi';
 
 const CUSTOMER_RIDE_COUNT = 8;
 
@@ -34,4 +39,13 @@ export function useMessages(userId) {
 export function useCustomerRides(userId) {
   const params = { customer_id: userId, limit: CUSTOMER_RIDE_COUNT };
   return useQuery({ queryKey: ['rides', 'support', params], queryFn: () => fetchRides(params) });
+}
+
+/** Returns the number of support threads that await an answer, or undefined until it loads. */
+export function useUnansweredCount() {
+  const { data } = useQuery({
+    queryKey: ['support', 'summary'],
+    queryFn: fetchSupportSummary,
+  });
+  return data?.unanswered_count;
 }

@@ -12,7 +12,7 @@ import {
   PageHeader,
 } from '../components/common';
 import DestinationDialog from '../components/destinations/DestinationDialog';
-import { useDestinations } from '../hooks/useAreaEditing';
+import { useDestinations } from '../hooks/useArea';
 import { formatDistance, formatDuration } from '../utils/formatters';
 
 const KIND_ICONS = { airport: Plane, station: TrainFront };

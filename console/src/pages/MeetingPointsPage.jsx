@@ -15,7 +15,7 @@ import {
 import MeetingPointDialog from '../components/meeting-points/MeetingPointDialog';
 import MeetingPointMap from '../components/meeting-points/MeetingPointMap';
 import { filterMeetingPoints } from '../components/meeting-points/filterMeetingPoints';
-import { useMeetingPoints } from '../hooks/useAreaEditing';
+import { useMeetingPoints } from '../hooks/useArea';
 import { useFilters } from '../hooks/useFilters';
 
 const STATUSES = ['active', 'inactive'];

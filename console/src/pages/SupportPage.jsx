@@ -4,7 +4,7 @@ import { useParams } from 'react-router-dom';
 import { Card, EmptyState, PageHeader } from '../components/common';
 import ThreadList from '../components/support/ThreadList';
 import ThreadView from '../components/support/ThreadView';
-import { useUnansweredCount } from '../hooks/useUnansweredCount';
+import { useUnansweredCount } from '../hooks/useSupport';
 
 export default function SupportPage() {
   const { t } = useTranslation('support');

@@ -5,7 +5,7 @@ import { getToken, setToken } from './tokenStore';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A refusal by the server, or a request without an answer. `message` is for the operator. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ code, message, details = {} }, status) {
     super(message);
     this.code = code;

@@ -10,15 +10,16 @@ function saveItem(collectionUrl, { id, ...fields }) {
     : apiClient.post(collectionUrl, fields);
 }
 
-export const listMeetingPoints = () => apiClient.get('/operator/meeting-points');
+export const fetchArea = () => apiClient.get('/area');
+export const fetchMeetingPoints = () => apiClient.get('/operator/meeting-points');
 export const saveMeetingPoint = (item) => saveItem('/operator/meeting-points', item);
 
-export const listDestinations = () => apiClient.get('/operator/destinations');
+export const fetchDestinations = () => apiClient.get('/operator/destinations');
 export const saveDestination = (item) => saveItem('/operator/destinations', item);
 
-export const getAreaData = () => apiClient.get('/operator/area-data');
-export const listImports = (params) => apiClient.get('/operator/imports', { params });
-export const getImport = (id) => apiClient.get(`/operator/imports/${id}`);
+export const fetchAreaData = () => apiClient.get('/operator/area-data');
+export const fetchImports = (params) => apiClient.get('/operator/imports', { params });
+export const fetchImport = (id) => apiClient.get(`/operator/imports/${id}`);
 
 /** `onProgress` receives the uploaded share, from 0 to 1. */
 export function uploadImportFile({ kind, file, signal, onProgress }) {

@@ -8,7 +8,7 @@ export function subscribeToLiveEvents(listener) {
   return () => listeners.delete(listener);
 }
 
-export function emitLiveEvent(event) {
+function emitLiveEvent(event) {
   listeners.forEach((listener) => listener(event));
 }
 

@@ -10,7 +10,7 @@ export const cancelRide = (rideId, reason) =>
 export const completeRide = (rideId) => apiClient.post(`/operator/rides/${rideId}/complete`);
 export const fetchQuote = (request) => apiClient.post('/operator/quotes', request);
 export const bookRide = (request) => postIdempotent('/operator/rides', request);
-export const getReceiptUrl = (rideId) => `/rides/${rideId}/receipt`;
+export const getRideReceiptUrl = (rideId) => `/rides/${rideId}/receipt`;
 export const payRide = (rideId, method) =>
   postIdempotent(`/operator/rides/${rideId}/payment`, { payer: { method } });
 export const searchLocations = async (q) =>

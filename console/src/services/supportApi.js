@@ -2,6 +2,7 @@ import { apiClient } from './apiClient';
 
 const THREADS_URL = '/operator/support/threads';
 
+export const fetchSupportSummary = () => apiClient.get('/operator/support/summary');
 export const fetchThreads = (params) => apiClient.get(THREADS_URL, { params });
 export const fetchThread = (userId) => apiClient.get(`${THREADS_URL}/${userId}`);
 export const fetchMessages = (userId, params) =>

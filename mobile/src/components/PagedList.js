@@ -1,4 +1,5 @@
 import { FlatList } from 'react-native';
+import { loadNextPage } from '../hooks/pagination';
 import { usePullToRefresh } from '../hooks/pullToRefresh';
 import { createStyles } from '../styles/theme';
 import { Column } from './Layout';
@@ -10,13 +11,12 @@ import { SkeletonCards } from './Skeleton';
 export function PagedList({ query, renderItem, empty, header, footer, ...listProps }) {
   const styles = useStyles();
   const refreshControl = usePullToRefresh(query.refetch);
-  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
   return (
     <FlatList
       data={query.data}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item, index }) => renderItem(item, index)}
-      onEndReached={() => canLoadMore && query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,7 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/layout';
 import { usePullToRefresh } from '../hooks/pullToRefresh';
 import { createStyles } from '../styles/theme';
 import { KeyboardAvoider } from './KeyboardAvoider';
@@ -15,8 +13,7 @@ import { Column } from './Layout';
 export function Screen({ header, hero, footer, onRefresh, isScrollable = true, children }) {
   const styles = useStyles();
   const refreshControl = usePullToRefresh(onRefresh);
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   return (
     <KeyboardAvoider style={styles.screen}>
       {header}
@@ -38,7 +35,7 @@ export function Screen({ header, hero, footer, onRefresh, isScrollable = true, c
           {footer}
         </Column>
       )}
-      {!hasTabBar && <View style={[{ height: insets.bottom }, footer && styles.footerInset]} />}
+      <View style={[{ height: bottomInset }, footer && styles.footerInset]} />
     </KeyboardAvoider>
   );
 }

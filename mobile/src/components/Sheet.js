@@ -2,12 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../hooks/connectivity';
 import { createStyles } from '../styles/theme';
-import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { ErrorNotice } from './Notice';
 import { Text } from './Text';
 
 const SLIDE_IN = {
@@ -52,39 +49,6 @@ export function Sheet({ isOpen, title, onClose, children }) {
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
-  );
-}
-
-/** Asks before a destructive request. `message` states the cost; `mutation` gives its state. */
-export function ConfirmSheet({
-  message,
-  confirmLabel,
-  dismissLabel,
-  mutation,
-  onConfirm,
-  children,
-  ...sheetProps
-}) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  return (
-    <Sheet {...sheetProps}>
-      <Text color="textSecondary">{message}</Text>
-      {children}
-      <ErrorNotice error={mutation?.error} />
-      <Button
-        label={confirmLabel}
-        variant="danger"
-        isLoading={mutation?.isPending}
-        isDisabled={Boolean(mutation) && !isOnline}
-        onPress={() => onConfirm()}
-      />
-      <Button
-        label={dismissLabel ?? t('common.notNow')}
-        variant="text"
-        onPress={sheetProps.onClose}
-      />
-    </Sheet>
   );
 }
 

@@ -1,16 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   fetchNotifications,
   fetchUnreadCounts,
   markNotificationsRead,
 } from '../services/notificationsApi';
 import { PERSISTED } from '../services/queryClient';
+import { useIsInForeground } from './appFocus';
 import { useIsOnline } from './connectivity';
 import { usePagedQuery } from './pagination';
-
-const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
 
 export function useNotifications() {
   return usePagedQuery({
@@ -39,8 +38,8 @@ export function useSupportUnreadCount() {
 export function useMarkReadWhenVisible(unreadCount, kind) {
   const queryClient = useQueryClient();
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
-  const canMarkRead = useIsOnline() && isScreenFocused && isAppFocused;
+  const isInForeground = useIsInForeground();
+  const canMarkRead = useIsOnline() && isScreenFocused && isInForeground;
   const { mutate } = useMutation({
     mutationFn: markNotificationsRead,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['inbox'] }),

@@ -12,3 +12,8 @@ export function usePagedQuery({ fetchPage, ...options }) {
     ...options,
   });
 }
+
+/** For `onEndReached`. After an error it waits for Retry, which prevents a request loop. */
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+}

@@ -2,12 +2,12 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { formatLongDate, formatTime } from '../i18n/format';
 import { cancelRide, createInvitation, fetchRidePosition } from '../services/rideStatusApi';
+import { ACTIVE_STATES } from '../utils/rideStates';
 import { useAdapters } from './adapters';
 import { useNow } from './clock';
 import { useIsLiveConnected, useLiveEvent } from './live';
 import { getRideKey } from './rides';
 
-const TRACKED_STATES = ['assigned', 'en_route', 'picked_up'];
 const POSITION_DELAY_THRESHOLD_S = 60;
 const POLLING_INTERVAL_MS = 10_000;
 // After a change of network a socket can stay open and silent. Each event restarts this timer.
@@ -21,7 +21,7 @@ export function useRideTracking(ride) {
   const { clock } = useAdapters();
   const queryClient = useQueryClient();
   const isLiveConnected = useIsLiveConnected();
-  const isTracked = TRACKED_STATES.includes(ride.state);
+  const isTracked = ACTIVE_STATES.includes(ride.state);
   const now = useNow(isTracked ? 1000 : undefined);
   const queryKey = ['rides', 'position', ride.id];
   const addReceiptTime = (update) => ({ ...update, receivedAtMs: clock.now().getTime() });

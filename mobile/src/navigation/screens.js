@@ -56,7 +56,7 @@ const SCREENS_BY_ROLE = {
   rider: ADULT_SCREENS,
   parent: ADULT_SCREENS,
   child: CUSTOMER_SCREENS,
-  driver: { ...STAFF_SCREENS, Support: SupportScreen },
+  driver: STAFF_SCREENS,
   operator: STAFF_SCREENS,
 };
 

@@ -2,7 +2,7 @@ import axios from 'axios';
 import { i18n } from '../i18n';
 import { convertToApiError } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Returns an axios instance whose calls resolve to the response body and reject with `ApiError`.

@@ -1,6 +1,6 @@
 // Conversions to the API's `RideLocation` shape, which the booking draft holds.
 
-export function convertMeetingPoint({ id, name, commune, lat, lng }) {
+function convertMeetingPoint({ id, name, commune, lat, lng }) {
   return { label: name, commune, lat, lng, meeting_point_id: id };
 }
 

@@ -4,7 +4,7 @@ import { yup } from '../../utils/validation';
 const COORDINATE_DECIMALS = 6;
 
 /** Returns NaN unless `text` is a number, with a decimal point or comma. */
-export function parseDecimal(text) {
+function parseDecimal(text) {
   const trimmedText = String(text).trim();
   return trimmedText === '' ? NaN : Number(trimmedText.replace(',', '.'));
 }

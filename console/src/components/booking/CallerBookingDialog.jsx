@@ -24,7 +24,7 @@ export default function CallerBookingDialog({ initialCustomer, onClose }) {
       form={booking.form}
       submitLabel={getSubmitLabel()}
       isSubmitDisabled={!booking.canSubmit}
-      onSubmit={booking.submit}
+      onSubmit={booking.submitBooking}
       onClose={onClose}
     >
       {isOutcomeUnknown && <Notice tone="warning">{t('outcomeUnknown')}</Notice>}

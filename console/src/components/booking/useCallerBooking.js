@@ -69,7 +69,7 @@ export function useCallerBooking(initialCustomer) {
   // the same idempotency key, so it is the only one that cannot book twice.
   const isOutcomeUnknown = booking.isError && !booking.error.isRefusal;
 
-  async function submit(validValues) {
+  async function submitBooking(validValues) {
     const request = isOutcomeUnknown
       ? booking.variables
       : buildBookingRequest(validValues, option, payerMethod);
@@ -96,6 +96,6 @@ export function useCallerBooking(initialCustomer) {
     setService,
     setPayerMethod,
     selectTime,
-    submit,
+    submitBooking,
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Badge from './Badge';
 
-export const RIDE_STATE_TONES = {
+const RIDE_STATE_TONES = {
   requested: 'neutral',
   confirmed: 'warning',
   assigned: 'primary',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useMeetingPoints } from '../../hooks/useAreaEditing';
+import { useMeetingPoints } from '../../hooks/useArea';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { saveDestination } from '../../services/areaApi';
 import { yup } from '../../utils/validation';

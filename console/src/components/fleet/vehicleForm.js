@@ -77,9 +77,10 @@ export function convertToRequest({ base, isAlwaysOnDuty, shiftGroups, ...values 
 
 /** Returns a new vehicle, based at the meeting point nearest to Briançon station. */
 export function createBlankVehicle(meetingPoints) {
-  const measure = ({ lat, lng }) => Math.hypot(lat - DEFAULT_BASE.lat, lng - DEFAULT_BASE.lng);
+  const calculateDistance = ({ lat, lng }) =>
+    Math.hypot(lat - DEFAULT_BASE.lat, lng - DEFAULT_BASE.lng);
   const [base = DEFAULT_BASE] = [...meetingPoints].sort(
-    (first, second) => measure(first) - measure(second),
+    (first, second) => calculateDistance(first) - calculateDistance(second),
   );
   return {
     name: '',

@@ -2,7 +2,7 @@ import { LogOut } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router-dom';
 import { useProfile, useSignOut } from '../../hooks/useSession';
-import { useUnansweredCount } from '../../hooks/useUnansweredCount';
+import { useUnansweredCount } from '../../hooks/useSupport';
 import { NAVIGATION_ROUTES } from '../../routes';
 import { Badge, IconButton } from '../common';
 import Brand from './Brand';

@@ -2,10 +2,11 @@ import { Banknote } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router-dom';
 import { useAction } from '../../hooks/useAction';
-import { getReceiptUrl, retryPayment } from '../../services/paymentsApi';
+import { getPaymentReceiptUrl, retryPayment } from '../../services/paymentsApi';
 import { formatDate, formatPrice, formatTime } from '../../utils/formatters';
 import { Button, DataTable, DownloadButton, EmptyState } from '../common';
 import PaymentStateBadge from './PaymentStateBadge';
+import { getPaymentAmountCents } from './paymentAmount';
 
 function PaymentPurpose({ payment }) {
   const { t } = useTranslation('payments');
@@ -20,7 +21,7 @@ function PaymentPurpose({ payment }) {
 
 function AmountCell({ payment }) {
   const { t } = useTranslation('payments');
-  const amountCents = payment.state === 'captured' ? payment.captured_cents : payment.amount_cents;
+  const amountCents = getPaymentAmountCents(payment);
   return (
     <>
       <p className="font-semibold">{formatPrice(amountCents)}</p>
@@ -104,7 +105,7 @@ export default function PaymentTable({ query, filters, onRefund }) {
             variant="ghost"
             size="small"
             className="-ml-3"
-            url={getReceiptUrl(id)}
+            url={getPaymentReceiptUrl(id)}
             fileName={`reinette-${receipt_number}.pdf`}
           >
             {receipt_number}

@@ -1,7 +1,7 @@
 import { Ban, Split } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getReceiptUrl } from '../../services/ridesApi';
+import { getRideReceiptUrl } from '../../services/ridesApi';
 import { formatDay, formatTime } from '../../utils/formatters';
 import { Button, DownloadButton, PageHeader, RideStateBadge } from '../common';
 import CancelRideDialog from './CancelRideDialog';
@@ -20,7 +20,10 @@ export default function RideHeader({ ride, back }) {
       subtitle={`${formatDay(ride.scheduled_at)} · ${formatTime(ride.scheduled_at)}`}
     >
       {ride.has_receipt && (
-        <DownloadButton url={getReceiptUrl(ride.id)} fileName={`reinette-${ride.reference}.pdf`}>
+        <DownloadButton
+          url={getRideReceiptUrl(ride.id)}
+          fileName={`reinette-${ride.reference}.pdf`}
+        >
           {t('receipt')}
         </DownloadButton>
       )}

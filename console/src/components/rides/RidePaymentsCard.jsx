@@ -3,11 +3,12 @@ import { Link } from 'react-router-dom';
 import { formatDateTime, formatPrice } from '../../utils/formatters';
 import { Card, DescriptionList } from '../common';
 import PaymentStateBadge from '../payments/PaymentStateBadge';
+import { getPaymentAmountCents } from '../payments/paymentAmount';
 
 function PaymentItem({ payment }) {
   const { t } = useTranslation('rides');
   const source = payment.source === 'credit' ? t('payments.credit') : t('payments.card');
-  const amountCents = payment.state === 'captured' ? payment.captured_cents : payment.amount_cents;
+  const amountCents = getPaymentAmountCents(payment);
   return (
     <li className="rounded-lg bg-page p-3">
       <div className="flex justify-between gap-3 font-semibold">

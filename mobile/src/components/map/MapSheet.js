@@ -1,9 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayoutHeight } from '../../hooks/layout';
+import { useLayoutHeight, useBottomInset } from '../../hooks/layout';
 import { createStyles } from '../../styles/theme';
 import { Column } from '../Layout';
 
@@ -19,8 +17,7 @@ const EXPANDED_INDEX = 1;
  */
 export function MapSheet({ maxHeightRatio = 0.5, footer, onHeightChange, children }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   const maxHeight = Math.round(useWindowDimensions().height * maxHeightRatio);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, handleFooterLayout] = useLayoutHeight();
@@ -58,10 +55,7 @@ export function MapSheet({ maxHeightRatio = 0.5, footer, onHeightChange, childre
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-      <View
-        style={[styles.footer, !hasTabBar && { paddingBottom: insets.bottom }]}
-        onLayout={handleFooterLayout}
-      >
+      <View style={[styles.footer, { paddingBottom: bottomInset }]} onLayout={handleFooterLayout}>
         {footer && (
           <Column gap="sm" style={styles.footerContent}>
             {footer}

@@ -1,10 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayoutHeight } from '../../hooks/layout';
+import { useLayoutHeight, useBottomInset } from '../../hooks/layout';
 import { createStyles, useTheme } from '../../styles/theme';
 import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
@@ -26,13 +25,13 @@ export function RouteScreen({ mapProps, toolbar, summary, children }) {
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   const sheetRef = useRef(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [screenHeight, handleScreenLayout] = useLayoutHeight();
   const [summaryHeight, handleSummaryLayout] = useLayoutHeight();
 
-  const bottomPadding = { paddingBottom: Math.max(hasTabBar ? 0 : insets.bottom, spacing.md) };
+  const bottomPadding = { paddingBottom: Math.max(bottomInset, spacing.md) };
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
   const expandedHeight = Math.max(screenHeight - toolbarBottom, HANDLE_HEIGHT + MIN_MAP_HEIGHT);
   const collapsedHeight = Math.min(HANDLE_HEIGHT + summaryHeight, expandedHeight - MIN_MAP_HEIGHT);

@@ -4,7 +4,7 @@ import Supercluster from 'supercluster';
 import { projectPoint, toPoint, toPosition } from '../../utils/geometry';
 
 export const PIN_SIZE = 28;
-export const LABEL_HEIGHT = 16;
+const LABEL_HEIGHT = 16;
 export const LABEL_MAX_WIDTH = 180;
 export const LABEL_OFFSET = PIN_SIZE / 2 + 3;
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/clock';
 import { formatDateTime, formatPrice } from '../../i18n/format';
+import { UNSERVED_STATES } from '../../utils/rideStates';
 import { Card, Column, Row } from '../Layout';
 import { RideStateBadge } from '../RideStateBadge';
 import { RouteStrip } from '../RouteStrip';
@@ -9,7 +10,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { describeLoad } from './describeLoad';
 
-const UNSERVED_STATES = ['cancelled', 'no_show'];
 const SHARED_STATUSES = ['searching', 'grouped'];
 
 /** Opens Ride status when pressed. `children` are actions under the summary. */

@@ -1,9 +1,8 @@
 // Applies the actions that the server has not reflected yet, so driving works without coverage.
+import { ACTIVE_STATES, STARTED_STATES } from '../../utils/rideStates';
 
 // The server enforces the same wait.
 const NO_SHOW_WAIT_MS = 10 * 60 * 1000;
-const STARTED_STATES = ['en_route', 'picked_up'];
-const OPEN_STATES = ['assigned', ...STARTED_STATES];
 
 function applyAction(ride, { kind, occurredAt }) {
   switch (kind) {
@@ -57,7 +56,7 @@ function applyActionsToTrip(trip, actions) {
         .filter(({ rideId, kind }) => rideId === ride.id || kind === 'decline')
         .reduce(applyAction, ride),
     )
-    .filter(({ state }) => OPEN_STATES.includes(state));
+    .filter(({ state }) => ACTIVE_STATES.includes(state));
   const stops = groupStops(trip.stops, rides).filter(
     (stop) => stop.kind === 'dropoff' || stop.rides[0].state !== 'picked_up',
   );

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { findButton } from '../../../../test/buttons';
 import { createFakeBackgroundLocation } from '../../../../test/fakes/fakeBackgroundLocation';
 import { buildProfile } from '../../../../test/fixtures/accounts';
 import { CHANTEMERLE } from '../../../../test/fixtures/area';
@@ -22,7 +23,6 @@ function renderDrive(rides, { permission, ...options } = {}) {
   });
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const listActionKinds = (server) => server.state.receivedActions.map(({ kind }) => kind);
 
 async function pressButtons(user, ...names) {

@@ -1,10 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../hooks/adapters';
+import { useIsInForeground } from '../../../hooks/appFocus';
 import { useBackgroundPermission, useDriverTrips } from '../../../hooks/driver';
-
-const subscribeToFocus = (listener) => focusManager.subscribe(listener);
 
 /**
  * Starts location updates for the trip in progress, again on each return to the foreground, and
@@ -15,7 +13,7 @@ export function useTripTracking() {
   const { crashReporter, driverSync } = useAdapters();
   const { trips } = useDriverTrips();
   const { permission } = useBackgroundPermission();
-  const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
   const startedTrip = trips?.find(({ phase }) => phase === 'started');
   const tripId = startedTrip?.id;
   const vehicleId = startedTrip?.vehicle_id;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/buttons';
 import { buildChild } from '../../../../test/fixtures/family';
 import { navigateTo, renderApp } from '../../../../test/renderApp';
 
@@ -9,8 +10,6 @@ async function fillForm() {
   await app.user.paste(screen.getByLabelText('Birth year'), '2014');
   return app;
 }
-
-const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
 
 test('an added child appears in the family', async () => {
   const { user } = await fillForm();

@@ -6,15 +6,15 @@ import { advanceTime, renderApp } from '../../../../test/renderApp';
 const renderAccount = (options) =>
   renderApp({ route: ['Tabs', { screen: 'Account' }], ...options });
 
-const pressButton = async (user, name) =>
+const pressLastButton = async (user, name) =>
   user.press((await screen.findAllByRole('button', { name })).at(-1));
 
 test('a new name shows after saving', async () => {
   const { user } = await renderAccount();
 
-  await pressButton(user, 'Edit profile');
+  await pressLastButton(user, 'Edit profile');
   await user.paste(screen.getByLabelText('Full name'), 'Camille Petit');
-  await pressButton(user, 'Save');
+  await pressLastButton(user, 'Save');
 
   expect(await screen.findByText('Camille Petit')).toBeOnTheScreen();
 });
@@ -24,7 +24,7 @@ test('a refused phone number keeps the typed text and shows the reason', async (
   server.refuseOnce('PATCH /me', 422, 'invalid_phone', 'Check this phone number.');
 
   await user.paste(screen.getByLabelText('Mobile number'), '06 39');
-  await pressButton(user, 'Save');
+  await pressLastButton(user, 'Save');
 
   expect(await screen.findByText('Check this phone number.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('06 39');
@@ -41,7 +41,7 @@ test('choosing French translates the app', async () => {
 test('the data export opens the share sheet', async () => {
   const { adapters, user } = await renderAccount();
 
-  await pressButton(user, /Export my data/);
+  await pressLastButton(user, /Export my data/);
   await advanceTime(100);
 
   expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
@@ -52,8 +52,8 @@ test('the data export opens the share sheet', async () => {
 test('signing out removes the token and the cached data', async () => {
   const { adapters, user } = await renderAccount();
 
-  await pressButton(user, 'Sign out');
-  await pressButton(user, 'Sign out');
+  await pressLastButton(user, 'Sign out');
+  await pressLastButton(user, 'Sign out');
   await advanceTime(1000);
 
   const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
@@ -64,8 +64,8 @@ test('signing out removes the token and the cached data', async () => {
 test('deleting the account returns to sign-in', async () => {
   const { user } = await renderAccount();
 
-  await pressButton(user, 'Delete account');
-  await pressButton(user, 'Delete for good');
+  await pressLastButton(user, 'Delete account');
+  await pressLastButton(user, 'Delete for good');
 
   expect(await screen.findByText('Sign in or sign up')).toBeOnTheScreen();
 });
@@ -74,8 +74,8 @@ test('a refused deletion says what to settle', async () => {
   const { server, user } = await renderAccount();
   server.refuseOnce('DELETE /me', 409, 'account_has_credit', 'You still have credit.');
 
-  await pressButton(user, 'Delete account');
-  await pressButton(user, 'Delete for good');
+  await pressLastButton(user, 'Delete account');
+  await pressLastButton(user, 'Delete for good');
 
   expect(await screen.findByText('You still have credit.')).toBeOnTheScreen();
 });

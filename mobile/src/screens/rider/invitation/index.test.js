@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { findButton, getLastBody, pressButton } from '../../../../test/bookingSteps';
+import { getLastBody } from '../../../../test/bookingSteps';
+import { findButton, pressButton } from '../../../../test/buttons';
 import { SIGN_IN_CODE } from '../../../../test/fixtures/accounts';
 import { buildInvitation } from '../../../../test/fixtures/quotes';
 import { buildRide } from '../../../../test/fixtures/rides';

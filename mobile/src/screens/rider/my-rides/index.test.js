@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { findButton, getLastBody, pressButton } from '../../../../test/bookingSteps';
+import { getLastBody } from '../../../../test/bookingSteps';
+import { findButton, pressButton } from '../../../../test/buttons';
 import { BRIANCON_STATION, CHANTEMERLE } from '../../../../test/fixtures/area';
 import { buildPastRide, buildRide } from '../../../../test/fixtures/rides';
 import { renderApp, restartApp } from '../../../../test/renderApp';

@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import {
-  findButton,
   getLastBody,
-  pressButton,
   renderPaymentConfirm,
   renderRideOptions,
 } from '../../../../test/bookingSteps';
+import { findButton, pressButton } from '../../../../test/buttons';
 import { buildProfile } from '../../../../test/fixtures/accounts';
 import { buildQuote } from '../../../../test/fixtures/quotes';
 import { buildPrice } from '../../../../test/fixtures/rides';

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { findButton, getLastBody, pressButton, pressMap } from '../../../../test/bookingSteps';
+import { getLastBody, pressMap } from '../../../../test/bookingSteps';
+import { findButton, pressButton } from '../../../../test/buttons';
 import {
   BRIANCON_STATION,
   CHANTEMERLE,

@@ -1,10 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  findButton,
-  getLastBody,
-  pressButton,
-  renderRideOptions,
-} from '../../../../test/bookingSteps';
+import { getLastBody, renderRideOptions } from '../../../../test/bookingSteps';
+import { findButton, pressButton } from '../../../../test/buttons';
 import { CHANTEMERLE, TURIN_AIRPORT, buildRideLocation } from '../../../../test/fixtures/area';
 import { buildQuote } from '../../../../test/fixtures/quotes';
 import { buildPrice } from '../../../../test/fixtures/rides';

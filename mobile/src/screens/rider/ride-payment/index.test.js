@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton, renderPaymentConfirm } from '../../../../test/bookingSteps';
+import { renderPaymentConfirm } from '../../../../test/bookingSteps';
+import { pressButton } from '../../../../test/buttons';
 import { advanceTime } from '../../../../test/renderApp';
 import { navigationRef } from '../../../navigation/navigationRef';
 

@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/buttons';
 import { buildNotification, buildSupportMessage } from '../../../../test/fixtures/messages';
 import { advanceTime, navigateTo, renderApp, restartApp } from '../../../../test/renderApp';
 
 const SEND_ROUTE = 'POST /support/messages';
 const QUESTION = 'Do you carry skis?';
 const route = ['Support'];
-
-const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
 
 async function sendQuestion(user) {
   await user.paste(screen.getByLabelText('Message'), QUESTION);

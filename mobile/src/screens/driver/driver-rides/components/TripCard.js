@@ -4,8 +4,9 @@ import { Badge, Button, Card, Row, Text } from '../../../../components';
 import { useNow } from '../../../../hooks/clock';
 import { useSubmitDriverAction } from '../../../../hooks/driver';
 import { formatDateTime } from '../../../../i18n/format';
+import { DeclineSheet } from '../../components/DeclineSheet';
 import { LoadChips } from '../../components/LoadChips';
-import { DeclineSheet, OfferActions } from '../../components/OfferActions';
+import { OfferActions } from '../../components/OfferActions';
 import { StopList } from '../../components/StopList';
 
 const PHASE_APPEARANCES = {

@@ -25,12 +25,12 @@ export function ChildForm({ child }) {
       header={<Header title={t(child ? 'family.form.editTitle' : 'family.addChild')} />}
       footer={
         <>
-          <ErrorNotice error={form.requestError} onRetry={form.submit} />
+          <ErrorNotice error={form.requestError} onRetry={form.saveChild} />
           <Button
             label={t(child ? 'common.save' : 'family.form.add')}
             isLoading={form.isSaving}
             isDisabled={!isOnline}
-            onPress={form.submit}
+            onPress={form.saveChild}
           />
         </>
       }
@@ -57,7 +57,7 @@ export function ChildForm({ child }) {
           inputMode="tel"
           autoComplete="off"
           maxLength={MAX_PHONE_LENGTH}
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.saveChild}
         />
       </Card>
       {!child && <Notice icon="verified-user" message={t('family.form.defaults')} />}

@@ -41,7 +41,7 @@ export function useChildForm(child) {
     navigation.goBack();
   }, [haptics, navigation, saving.isSuccess]);
 
-  function submit() {
+  function saveChild() {
     if (saving.isPending) return;
     // Text that is not a number becomes 0, which the server refuses with the valid range.
     const birthYear = Number.parseInt(values.birthYear, 10) || 0;
@@ -57,7 +57,7 @@ export function useChildForm(child) {
       error: fieldErrors[field],
       onChangeText: (text) => setValues((current) => ({ ...current, [field]: text })),
     }),
-    submit,
+    saveChild,
     keepEditing: () => setBlockedAction(null),
     discardChanges() {
       setBlockedAction(null);

@@ -1,6 +1,7 @@
 import { useRide } from '../../../../hooks/rides';
+import { STARTED_STATES } from '../../../../utils/rideStates';
 
-export const isRideInProgress = (ride) => ['en_route', 'picked_up'].includes(ride?.state);
+export const isRideInProgress = (ride) => STARTED_STATES.includes(ride?.state);
 
 /** Returns the `AreaMap` props that draw `ride` while it is in progress, and otherwise null. */
 export function useRideInProgress(ride) {

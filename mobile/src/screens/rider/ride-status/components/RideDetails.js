@@ -9,8 +9,7 @@ import {
   formatDuration,
   formatReference,
 } from '../../../../i18n/format';
-
-const UNSERVED_STATES = ['cancelled', 'no_show'];
+import { UNSERVED_STATES } from '../../../../utils/rideStates';
 
 export function RideDetails({ ride }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { FlatList } from 'react-native';
 import { Column, ErrorNotice, SkeletonCards } from '../../../../components';
 import { DayLabel } from '../../../../components/DayLabel';
+import { loadNextPage } from '../../../../hooks/pagination';
 import { createStyles } from '../../../../styles/theme';
 import { MessageBubble } from './MessageBubble';
 
@@ -8,7 +9,6 @@ import { MessageBubble } from './MessageBubble';
 export function MessageList({ thread }) {
   const styles = useStyles();
   const { query, messages } = thread;
-  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
 
   const renderMessage = ({ item: message, index }) => (
     <Column>
@@ -29,7 +29,7 @@ export function MessageList({ thread }) {
       data={messages}
       keyExtractor={(message) => message.idempotency_key}
       renderItem={renderMessage}
-      onEndReached={() => canLoadMore && query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       tabIndex={0}

@@ -20,7 +20,7 @@ export function CreditEntryRow({ entry, now }) {
   const styles = useStyles();
   const isCredit = entry.amount_cents > 0;
   const detail = entry.dropoff_label
-    ? t('money.wallet.rideTo', { place: entry.dropoff_label })
+    ? t('money.wallet.rideTo', { location: entry.dropoff_label })
     : entry.reason;
   const content = (
     <Card style={styles.card}>

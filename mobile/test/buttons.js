@@ -1,0 +1,9 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from './renderApp';
+
+export const findButton = (name) => screen.findByRole('button', { name });
+
+export async function pressButton(user, name) {
+  await user.press(await findButton(name));
+  await advanceTime(50);
+}
