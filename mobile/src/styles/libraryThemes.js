@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not map `MD3DarkTheme`, and importing it bundles the whole library.
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 
 export function buildPaperTheme({ colors, isDark }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: colors.accent,
       background: colors.page,
       surface: colors.card,
