@@ -10,7 +10,7 @@ from typing import Any
 from reinette.context import AppContext
 from reinette.errors.accounts import ProfileIncompleteError
 from reinette.errors.base import ServiceUnavailableError
-from reinette.errors.payments import CreditLowError
+from reinette.errors.payments import AccountClosedError, CreditLowError
 from reinette.errors.rides import (
     FallbackConsentRequiredError,
     TooManyUnpaidRidesError,
@@ -84,6 +84,9 @@ async def store_booking(
         await lock_schedule(session)
         rider = await get_rider(session, user, request.rider_id)
         earlier_rides = await load_earlier_rides(session, user, rider, idempotency_key)
+        # A deletion may have committed since the request was authenticated.
+        if earlier_rides.rider_deleted_at:
+            raise AccountClosedError
         if earlier_rides.repeated_ride_id:
             ride = await lock_ride(session, earlier_rides.repeated_ride_id)
             return ride, await lock_ride_payment(session, ride)

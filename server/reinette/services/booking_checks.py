@@ -39,7 +39,8 @@ EARLIER_RIDES_STATEMENT = text("""
             AS declined_count,
         (SELECT candidate FROM unnest(CAST(:references AS text[])) AS candidate
             WHERE NOT EXISTS (SELECT FROM ride WHERE reference = candidate) LIMIT 1)
-            AS free_reference
+            AS free_reference,
+        (SELECT deleted_at FROM profile WHERE id = :rider_id) AS rider_deleted_at
 """)
 
 

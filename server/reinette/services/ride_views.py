@@ -68,12 +68,13 @@ def add_summary_fields(ride: dict[str, Any]) -> dict[str, Any]:
     price_if_shared_cents = None
     if sharing_status is SharingStatus.SEARCHING:
         price_if_shared_cents = apply_shared_discount(Price(ride["price_cents"], 0)).total_cents
+    charged_cents = ride["price_cents" if ride["state"] is RideState.COMPLETED else "fee_cents"]
     return ride | {
         "pickup": get_location_fields(ride, "pickup"),
         "dropoff": get_location_fields(ride, "dropoff"),
         "sharing_status": sharing_status,
         "price_if_shared_cents": price_if_shared_cents,
-        "has_receipt": ride["state"] is RideState.COMPLETED or ride["fee_cents"] > 0,
+        "has_receipt": charged_cents > 0,
     }
 
 

@@ -1,5 +1,7 @@
+import pytest
 from sqlmodel import select
 
+from reinette.errors.payments import AccountClosedError
 from reinette.models.accounts import Profile
 from reinette.models.payments import Payment
 from tests.factories.accounts import create_user
@@ -31,6 +33,14 @@ async def test_deletion_revokes_token(client, rider):
     await client.delete("/me", headers=rider.headers)
 
     assert (await client.get("/me", headers=rider.headers)).status_code == 401
+
+
+async def test_booking_authenticated_before_the_deletion_is_refused(client, context, rider):
+    await create_vehicle(context)
+    await client.delete("/me", headers=rider.headers)
+
+    with pytest.raises(AccountClosedError):
+        await book_ride(context, rider)
 
 
 async def test_deletion_removes_contact_details(client, context, rider):
