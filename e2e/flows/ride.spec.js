@@ -133,6 +133,22 @@ test('a ride cancelled while the driver is disconnected disappears with a notice
   await expect(getHeading(driverPage, 'No ride assigned')).toBeVisible();
 });
 
+test('a ride moved to another vehicle leaves its first driver a notice', async ({
+  server,
+  openApp,
+}) => {
+  const { driver, ride } = await arrangeRide(server);
+  const trip = await assignRide(server, ride);
+  const otherVan = await createVehicle(server, { driverName: 'Inès Roche' });
+  const operator = await server.signIn({ role: 'operator' });
+  const page = await openApp(driver);
+  await getButton(page, 'Accept').waitFor();
+
+  await operator.post(`/operator/trips/${trip.id}/assign`, { vehicle_id: otherVan.id });
+
+  await expect(page.getByText(/^The pickup at Chantemerle .* is no longer yours/)).toBeVisible();
+});
+
 test('the debug panel drives a confirmed ride to its end', async ({ server, openApp }) => {
   const { rider, ride } = await arrangeRide(server, { dropoff: { lat: 44.9261, lng: 6.6073 } });
   const page = await openRideStatus(openApp, rider, ride);

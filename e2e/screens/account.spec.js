@@ -1,4 +1,5 @@
 import { defineAppScreen } from '../support/capture.js';
+import { createChild } from '../support/family.js';
 import { navigateTo, openTab } from '../support/page.js';
 
 const user = { email: 'camille@example.com' };
@@ -10,6 +11,13 @@ defineAppScreen('account-driver', {
   user: { role: 'driver', name: 'Jean-Baptiste de La Rochefoucauld-Montbel' },
   open: openAccount,
 });
+
+defineAppScreen('account-child', {
+  arrange: async ({ server, user }) => ({ user: await createChild(server, user) }),
+  open: openAccount,
+});
+
+defineAppScreen('account-operator', { user: { role: 'operator', name: 'Hélène Roux' } });
 
 defineAppScreen('account-delete', {
   user,

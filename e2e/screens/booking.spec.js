@@ -108,6 +108,13 @@ defineAppScreen('point-picker-search', {
   },
 });
 
+defineAppScreen('point-picker-no-results', {
+  async open({ page }) {
+    await openPicker(page);
+    await typeSearch(page, 'chalet edelweiss');
+  },
+});
+
 defineAppScreen('point-picker-nearby', {
   async open({ page }) {
     await openPicker(page);
@@ -138,6 +145,14 @@ defineAppScreen('ride-options-now', {
 });
 
 defineAppScreen('ride-options-shared', { arrange: arrangeOptions, open: openSharedOptions });
+
+defineAppScreen('ride-options-time', {
+  arrange: arrangeMember,
+  async open({ page }) {
+    await chooseRoute(page);
+    await page.getByRole('radio', { name: 'Later' }).click();
+  },
+});
 
 defineAppScreen('ride-options-extras', {
   arrange: arrangeMember,
@@ -193,6 +208,7 @@ defineAppScreen('home-pending-booking', {
 
 defineAppScreen('ride-payment', {
   arrange: arrangeRides,
+  dataPath: /^\/rides\/[\w-]+$/,
   open: ({ page, data }) => navigateTo(page, 'RidePayment', { rideId: data.unpaidRide.id }),
 });
 
@@ -205,6 +221,7 @@ defineAppScreen('my-rides', {
 
 defineAppScreen('my-rides-past', {
   arrange: arrangeHistory,
+  hasEmptyState: true,
   async open({ page }) {
     await openTab(page, 'My rides');
     await page.getByRole('radio', { name: 'Past' }).click();

@@ -98,6 +98,12 @@ defineAppScreen('child-form', {
   },
 });
 
+defineAppScreen('child-form-edit', {
+  user: PARENT,
+  arrange: arrangeFamily,
+  open: openWithChild('ChildForm'),
+});
+
 defineAppScreen('pairing-code', {
   user: PARENT,
   arrange: arrangeNewChild,

@@ -132,6 +132,15 @@ defineDriverScreen('drive-child-waiting', {
   arrange: arrangeChildRide,
   actions: ['start', 'arrive'],
 });
+defineDriverScreen('drive-reassigned', {
+  actions: ['accept'],
+  async after({ server, driver }) {
+    const [trip] = (await driver.get('/driver/trips')).trips;
+    const otherVan = await createVehicle(server, { driverName: 'Inès Roche' });
+    const operator = await server.signIn({ role: 'operator' });
+    await operator.post(`/operator/trips/${trip.id}/assign`, { vehicle_id: otherVan.id });
+  },
+});
 defineDriverScreen('driver-rides', {
   actions: ['accept'],
   async after({ server, user }) {
@@ -142,5 +151,5 @@ defineDriverScreen('driver-rides', {
     }
     await user.post(`/rides/${rides[1].id}/cancel`, { expected_fee_cents: 957 });
   },
-  screen: { open: ({ page }) => openTab(page, 'Rides') },
+  screen: { dataPath: /^\/driver\/trips$/, open: ({ page }) => openTab(page, 'Rides') },
 });

@@ -6,7 +6,7 @@ import { useArea } from '../../hooks/area';
 import { createStyles, useTheme } from '../../styles/theme';
 import { MapCredits } from './MapCredits';
 import { MeetingPointPins } from './MeetingPointPins';
-import { DotMarker, DropoffMarker, PickupMarker } from './PointMarkers';
+import { DotMarker, DropoffMarker, PickupMarker, RouteEndLabels } from './PointMarkers';
 import { VehicleMarker } from './VehicleMarker';
 import { createCamera, getOverviewBounds } from './camera';
 import { createAreaSources, createCircleSource, createRouteSource } from './mapStyle';
@@ -90,6 +90,9 @@ export function AreaMap({
         )}
         {userPoint && <DotMarker point={userPoint} hasHalo />}
         {circle && <DotMarker point={circle.center} />}
+        {pickup && dropoff && !hasMeetingPoints && (
+          <RouteEndLabels pickup={pickup} dropoff={dropoff} />
+        )}
         {pickup && <PickupMarker point={pickup} />}
         {dropoff && <DropoffMarker point={dropoff} />}
         {vehicle && <VehicleMarker point={vehicle} isStale={isVehicleStale} />}

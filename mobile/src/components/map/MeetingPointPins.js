@@ -6,14 +6,8 @@ import { createStyles } from '../../styles/theme';
 import { AppleLogo } from '../AppleLogo';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { createPinIndex, LABEL_MAX_WIDTH, LABEL_OFFSET, listPins, PIN_SIZE } from './pins';
-
-const LABEL_LAYOUTS = {
-  right: { anchor: { x: 0, y: 0.5 }, style: { paddingLeft: LABEL_OFFSET } },
-  left: { anchor: { x: 1, y: 0.5 }, style: { paddingRight: LABEL_OFFSET } },
-  bottom: { anchor: { x: 0.5, y: 0 }, style: { paddingTop: LABEL_OFFSET } },
-  top: { anchor: { x: 0.5, y: 1 }, style: { paddingBottom: LABEL_OFFSET } },
-};
+import { MapLabel } from './MapLabel';
+import { createPinIndex, listPins, PIN_SIZE } from './pins';
 
 export function MeetingPointPins({ meetingPoints, viewport, onMeetingPointPress, onClusterPress }) {
   const index = useMemo(() => createPinIndex(meetingPoints), [meetingPoints]);
@@ -27,7 +21,9 @@ export function MeetingPointPins({ meetingPoints, viewport, onMeetingPointPress,
   return pins.map((pin) => (
     <Fragment key={pin.id}>
       <ApplePin pin={pin} onPress={() => handlePress(pin)} />
-      {pin.labelSide && <PinLabel key={pin.labelSide} pin={pin} />}
+      {pin.labelSide && (
+        <MapLabel key={pin.labelSide} point={pin.point} side={pin.labelSide} text={pin.label} />
+      )}
     </Fragment>
   ));
 }
@@ -60,26 +56,6 @@ function ApplePin({ pin, onPress }) {
   );
 }
 
-function PinLabel({ pin }) {
-  const { Marker } = useAdapters().map;
-  const styles = useStyles();
-  const { anchor, style } = LABEL_LAYOUTS[pin.labelSide];
-  return (
-    <Marker point={pin.point} anchor={anchor}>
-      <View style={style} aria-hidden>
-        <Text
-          variant="captionStrong"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.label}
-        >
-          {pin.label}
-        </Text>
-      </View>
-    </Marker>
-  );
-}
-
 const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
   target: {
     width: sizes.touchTarget,
@@ -108,10 +84,4 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     backgroundColor: colors.primary,
   },
   count: { fontSize: 10, lineHeight: 15, fontWeight: '700', textAlign: 'center' },
-  label: {
-    maxWidth: LABEL_MAX_WIDTH,
-    color: colors.map.label,
-    textShadowColor: colors.map.land,
-    textShadowRadius: 3,
-  },
 }));

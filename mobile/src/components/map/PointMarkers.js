@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useAdapters } from '../../hooks/adapters';
 import { createStyles } from '../../styles/theme';
+import { MapLabel } from './MapLabel';
 
 export function PickupMarker({ point }) {
   const { Marker } = useAdapters().map;
@@ -19,6 +20,17 @@ export function DropoffMarker({ point }) {
     <Marker point={point}>
       <View style={styles.dropoff} />
     </Marker>
+  );
+}
+
+/** Each label points towards the other end, so that the edge of the map does not clip it. */
+export function RouteEndLabels({ pickup, dropoff }) {
+  const [westEnd, eastEnd] = pickup.lng < dropoff.lng ? [pickup, dropoff] : [dropoff, pickup];
+  return (
+    <>
+      <MapLabel point={westEnd} side="right" text={westEnd.label} />
+      <MapLabel point={eastEnd} side="left" text={eastEnd.label} />
+    </>
   );
 }
 

@@ -1,6 +1,8 @@
 // Applies the actions that the server has not reflected yet, so driving works without coverage.
 import { ACTIVE_STATES, STARTED_STATES } from '../../utils/rideStates';
 
+import { isSamePoint } from '../../utils/geometry';
+
 // The server enforces the same wait.
 const NO_SHOW_WAIT_MS = 10 * 60 * 1000;
 
@@ -75,6 +77,14 @@ export function listOpenTrips(trips, actions) {
     ...openTrips.filter(({ phase }) => phase === 'started'),
     ...openTrips.filter(({ phase }) => phase !== 'started'),
   ];
+}
+
+/** Returns the rides of the first of `stops`, and of the next pickups at the same location. */
+export function listArrivalRides(stops) {
+  const endIndex = stops.findIndex(
+    (stop) => stop.kind !== 'pickup' || !isSamePoint(stop, stops[0]),
+  );
+  return stops.slice(0, endIndex).flatMap(({ rides }) => rides);
 }
 
 export function calculateNoShowTime(ride) {

@@ -10,6 +10,7 @@ import {
   buildPartnerRide,
   buildTrip,
 } from '../../../../test/fixtures/driver';
+import { buildNotification } from '../../../../test/fixtures/messages';
 import { advanceTime, renderApp, restartApp } from '../../../../test/renderApp';
 import { ACTION_GUARD_MS } from './hooks/useGuardedAction';
 
@@ -262,5 +263,72 @@ describe('without coverage', () => {
     await setCoverage(app, true);
 
     expect(await screen.findByText(/The team has been told/)).toBeOnTheScreen();
+  });
+});
+
+test('one press of Arrived covers every pickup at that location', async () => {
+  const { server, user } = await renderDrive([
+    buildDriverRide({ state: 'en_route' }),
+    buildPartnerRide({ state: 'en_route' }),
+  ]);
+
+  await pressButtons(user, 'Arrived', 'Picked up', 'Picked up');
+
+  expect(listActionKinds(server)).toEqual(['arrive', 'arrive', 'pick_up', 'pick_up']);
+});
+
+test('the last drop-off is confirmed', async () => {
+  const { user } = await renderDrive([buildDriverRide({ state: 'picked_up' })]);
+
+  await pressButtons(user, 'Dropped off');
+
+  expect(screen.getByText('Drop-off recorded. Thank you!')).toBeOnTheScreen();
+});
+
+describe('notifications', () => {
+  const reassignment = {
+    kind: 'trip_unassigned',
+    title: 'Ride reassigned',
+    ride_id: buildDriverRide().id,
+  };
+
+  async function receiveNotification(server, fields) {
+    server.state.notifications = [buildNotification(fields)];
+    await act(async () => server.publishEvent({ type: 'inbox_changed' }));
+    await advanceTime(100);
+    await advanceTime(100);
+  }
+
+  test('a reassigned ride leaves a notice', async () => {
+    const { server } = await renderDrive([]);
+
+    await receiveNotification(server, reassignment);
+
+    expect(await screen.findByText('Ride reassigned')).toBeOnTheScreen();
+  });
+
+  test('a reassignment notice can be dismissed', async () => {
+    const { server, user } = await renderDrive([]);
+    await receiveNotification(server, reassignment);
+
+    await pressButtons(user, 'Dismiss');
+
+    expect(screen.queryByText('Ride reassigned')).toBeNull();
+  });
+
+  test('a ride that is assigned again has no reassignment notice', async () => {
+    const { server } = await renderDrive([buildDriverRide()]);
+
+    await receiveNotification(server, reassignment);
+
+    expect(screen.queryByText('Ride reassigned')).toBeNull();
+  });
+
+  test('an assignment is marked as read on the Drive tab', async () => {
+    const { server } = await renderDrive([buildDriverRide()]);
+
+    await receiveNotification(server, { kind: 'trip_assigned' });
+
+    expect(server.state.notifications[0].read_at).not.toBeNull();
   });
 });

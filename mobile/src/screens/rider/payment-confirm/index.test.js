@@ -148,6 +148,19 @@ test('credit_low tells a child the shortfall and that the parent knows', async (
   expect(screen.getByText('We have told your parent.')).toBeOnTheScreen();
 });
 
+test('a top-up by the parent replaces the low credit notice', async () => {
+  const { server, user } = await renderPaymentConfirm({
+    state: { profile: buildProfile({ role: 'child', credit_cents: 500 }) },
+  });
+  server.refuseOnce('POST /rides', 402, 'credit_low', 'Not enough credit: 15.00 € more is needed.');
+  await pressButton(user, BOOK_BUTTON);
+
+  server.state.profile = { ...server.state.profile, credit_cents: 2500 };
+  await act(async () => server.publishEvent({ type: 'profile_changed' }));
+
+  expect(await screen.findByText('You have enough credit now. You can book.')).toBeOnTheScreen();
+});
+
 test('Book is disabled offline', async () => {
   const { adapters } = await renderPaymentConfirm();
 

@@ -137,6 +137,16 @@ test('a search without results says what to do', async () => {
   expect(await screen.findByText('No place found')).toBeOnTheScreen();
 });
 
+test('a search without results offers the meeting points', async () => {
+  const { user } = await renderDropoffPicker();
+  await typeSearch(user, 'zzzz');
+  await screen.findByText('Meeting points in the valley');
+
+  await user.press(screen.getByText('Briançon station'));
+
+  expect(await screen.findByText('Meeting points near here')).toBeOnTheScreen();
+});
+
 test('an airport is chosen in one press', async () => {
   const { server, user } = await renderDropoffPicker();
 

@@ -1,5 +1,11 @@
 import { i18n } from '../../../i18n';
-import { formatDateTime, formatDuration, formatPrice, formatTime } from '../../../i18n/format';
+import {
+  formatDateTime,
+  formatDay,
+  formatDuration,
+  formatPrice,
+  formatTime,
+} from '../../../i18n/format';
 
 // Beyond this, a pickup time reads better than a countdown.
 const MAX_COUNTDOWN_S = 45 * 60;
@@ -55,7 +61,10 @@ export function describeRide(ride, { etaS = null }, now) {
     case 'completed':
       return {
         title: translate('arrived', { time: formatTime(ride.ended_at) }),
-        subtitle: translate('paid', { price: formatPrice(ride.price_cents) }),
+        subtitle: translate('paid', {
+          day: formatDay(ride.ended_at, now),
+          price: formatPrice(ride.price_cents),
+        }),
       };
     case 'cancelled':
       return { title: translate('cancelled'), subtitle: describeFee(ride) };

@@ -60,7 +60,7 @@ export function CurrentTrip({ trip, offerCount }) {
           )}
           {trip.phase === 'offered' && <OfferActions trip={trip} {...actionProps} />}
           {needsStart && <StartAction rides={unstartedRides} stop={nextStop} {...actionProps} />}
-          {isStarted && !needsStart && <StopActions stop={nextStop} {...actionProps} />}
+          {isStarted && !needsStart && <StopActions stops={trip.stops} {...actionProps} />}
           <StopList stops={laterStops.slice(0, PREVIEWED_STOP_COUNT)} />
           {!isStarted && offerCount > 0 && (
             <Notice

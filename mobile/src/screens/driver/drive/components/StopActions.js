@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet } from '../../../../components';
+import { Button, ConfirmSheet, useToast } from '../../../../components';
 import { useNow } from '../../../../hooks/clock';
 import { formatTime } from '../../../../i18n/format';
-import { calculateNoShowTime } from '../../../../services/driver/tripProgress';
+import { calculateNoShowTime, listArrivalRides } from '../../../../services/driver/tripProgress';
 import { ActionPair } from '../../components/ActionPair';
 import { useExternalApps } from '../../hooks/useExternalApps';
 
@@ -14,10 +14,19 @@ function getNextActionKind(stop) {
   return stop.rides[0].arrived_at ? 'pick_up' : 'arrive';
 }
 
-export function StopActions({ stop, isBusy, onAction }) {
+export function StopActions({ stops, isBusy, onAction }) {
   const { t } = useTranslation();
   const { openDirections } = useExternalApps();
+  const showToast = useToast();
+  const [stop] = stops;
   const kind = getNextActionKind(stop);
+
+  function completeStep() {
+    onAction(kind, kind === 'arrive' ? listArrivalRides(stops) : stop.rides);
+    // After the last stop the trip leaves the screen, with no other sign of success.
+    if (stops.length === 1) showToast(t('driver.dropoffRecorded'));
+  }
+
   return (
     <>
       <ActionPair
@@ -30,7 +39,7 @@ export function StopActions({ stop, isBusy, onAction }) {
           label: t(`driver.actions.${kind}`),
           icon: ACTION_ICONS[kind],
           isLoading: isBusy,
-          onPress: () => onAction(kind, stop.rides),
+          onPress: completeStep,
         }}
       />
       {kind === 'pick_up' && (

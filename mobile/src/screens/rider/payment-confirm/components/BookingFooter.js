@@ -29,7 +29,7 @@ export function BookingFooter({ flow }) {
   if (!flow.option) return <Button label={t('common.continue')} isDisabled />;
   return (
     <>
-      <RefusalNotice error={booking.error} option={flow.option} />
+      <RefusalNotice error={booking.error} option={flow.option} amountCents={amountCents} />
       {flow.isShared && (
         <FallbackConsent
           amountCents={amountCents}
@@ -51,16 +51,19 @@ export function BookingFooter({ flow }) {
   );
 }
 
-function RefusalNotice({ error, option }) {
+function RefusalNotice({ error, option, amountCents }) {
   const { t } = useTranslation();
-  const isChild = useProfile().role === 'child';
+  const { role, credit_cents: creditCents } = useProfile();
   if (error?.code === 'no_vehicle_available') {
     // Without a new pickup time, `UnavailableNotice` reports the refusal and the alternatives.
     if (!option.available) return null;
     const time = formatTime(option.pickup_at);
     return <Notice tone="warning" message={t('booking.confirm.newPickupTime', { time })} />;
   }
-  if (error?.code === 'credit_low' && isChild) {
+  if (error?.code === 'credit_low' && role === 'child') {
+    if (creditCents >= amountCents) {
+      return <Notice tone="success" message={t('booking.confirm.creditAdded')} />;
+    }
     return (
       <Notice
         tone="danger"
