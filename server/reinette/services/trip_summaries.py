@@ -3,12 +3,13 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from math import ceil
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists
+from sqlalchemy import any_, bindparam, exists
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from reinette.models.accounts import Profile
 from reinette.models.fleet import Trip
@@ -18,6 +19,20 @@ from reinette.rules.ride_states import OPEN_STATES, RideState
 from reinette.rules.scheduling import ONE_MINUTE
 from reinette.schemas.dispatch import TripRide, TripSummary, VehicleOption
 from reinette.services.trips import get_trip_plan
+
+# Columns instead of whole rides, because the board reads a few hundred of them.
+TRIP_RIDES_STATEMENT: Select[*tuple[Any, ...]] = (
+    Select(
+        *(getattr(Ride, name) for name in TripRide.model_fields if name in Ride.model_fields),
+        col(Ride.trip_id),
+        col(Ride.parent_id).is_not(None).label("is_child"),
+        col(Profile.name).label("rider_name"),
+        col(Profile.phone).label("rider_phone"),
+    )
+    .join(Profile, col(Profile.id) == Ride.rider_id)
+    .where(col(Ride.trip_id) == any_(bindparam("trip_ids")), col(Ride.state).in_(OPEN_STATES))
+    .order_by(col(Ride.planned_pickup_at))
+)
 
 
 def select_open_trips() -> SelectOfScalar[Trip]:
@@ -39,20 +54,10 @@ def convert_to_booked_trip(trip: Trip) -> BookedTrip:
 async def summarize_trips(session: AsyncSession, trips: Iterable[Trip]) -> dict[UUID, TripSummary]:
     """Return the summaries by trip id, without any trip that has closed since it was read."""
     trips_by_id = {trip.id: trip for trip in trips}
-    statement = (
-        select(Ride, Profile.name, Profile.phone)
-        .join(Profile, col(Profile.id) == Ride.rider_id)
-        .where(col(Ride.trip_id).in_(trips_by_id), col(Ride.state).in_(OPEN_STATES))
-        .order_by(col(Ride.planned_pickup_at))
-    )
+    rows: Any = await session.exec(TRIP_RIDES_STATEMENT, params={"trip_ids": list(trips_by_id)})
     rides_by_trip_id = defaultdict(list)
-    for ride, rider_name, rider_phone in await session.exec(statement):
-        rider = {
-            "rider_name": rider_name,
-            "rider_phone": rider_phone,
-            "is_child": bool(ride.parent_id),
-        }
-        rides_by_trip_id[ride.trip_id].append(TripRide.model_validate(ride.model_dump() | rider))
+    for row in rows:
+        rides_by_trip_id[row.trip_id].append(TripRide.model_validate(row._asdict()))
     return {
         trip.id: create_trip_summary(trip, rides_by_trip_id[trip.id])
         for trip in trips_by_id.values()
