@@ -87,6 +87,13 @@ async def sign_out(context: AppContext, session_id: UUID) -> None:
         await revoke_sessions(session, col(UserSession.id) == session_id)
 
 
+async def delete_expired_sessions(context: AppContext) -> None:
+    """Delete the sessions whose token has expired, which stops their push notifications."""
+    is_expired = col(UserSession.created_at) <= context.clock.now() - TOKEN_LIFETIME
+    async with context.database.begin() as session:
+        await revoke_sessions(session, is_expired)
+
+
 async def revoke_user_sessions(session: AsyncSession, user_id: UUID) -> None:
     await revoke_sessions(session, col(UserSession.user_id) == user_id)
 

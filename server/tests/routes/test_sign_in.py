@@ -4,6 +4,7 @@ import re
 import pytest
 
 from reinette.services import mail, sign_in
+from reinette.services.sessions import delete_expired_sessions
 from tests.factories.accounts import create_user
 
 EMAIL = "noah@example.com"
@@ -160,3 +161,14 @@ async def test_sign_out_revokes_token(client, rider):
     await client.post("/auth/sign-out", headers=rider.headers)
 
     assert (await client.get("/me", headers=rider.headers)).status_code == 401
+
+
+@pytest.mark.parametrize(("age_days", "expected_status"), [(364, 200), (365, 401)])
+async def test_session_is_deleted_after_a_year(
+    client, context, clock, rider, age_days, expected_status
+):
+    clock.advance(days=age_days)
+
+    await delete_expired_sessions(context)
+
+    assert (await client.get("/me", headers=rider.headers)).status_code == expected_status
