@@ -36,6 +36,14 @@ async def test_first_sign_in_creates_rider_with_incomplete_profile(client, reque
     assert (profile["role"], profile["is_profile_complete"]) == ("rider", False)
 
 
+async def test_session_names_its_user(client, context, request_code):
+    user = await create_user(context, email=EMAIL)
+
+    response = await verify_code(client, await request_code())
+
+    assert response.json()["user_id"] == str(user.id)
+
+
 async def test_email_is_case_insensitive(client, context, request_code):
     await create_user(context, email=EMAIL)
 

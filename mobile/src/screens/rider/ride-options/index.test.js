@@ -58,12 +58,17 @@ test('choosing another service changes the price on Continue', async () => {
   expect(await findButton('Continue · 20.00 €')).toBeEnabled();
 });
 
+test('Continue is disabled while no vehicle is available', async () => {
+  await renderQuote({ options: { private: { unavailable_reason: 'no_vehicle_available' } } });
+
+  expect(await findButton('Continue')).toBeDisabled();
+});
+
 test('an alternative time is quoted after one press', async () => {
   const { server, user } = await renderQuote({
     options: { private: { unavailable_reason: 'no_vehicle_available' } },
     alternative_times: ['2027-01-14T09:40:00Z', '2027-01-14T10:05:00Z'],
   });
-  expect(await findButton('Continue')).toBeDisabled();
 
   await pressButton(user, 'Today, 11:05');
 

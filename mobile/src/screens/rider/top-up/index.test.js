@@ -20,11 +20,16 @@ test('tops up 20 € from the saved card by default', async () => {
   });
 });
 
+test('names the child whose credit is shown', async () => {
+  await renderApp({ route: ['TopUp', { childId: CHILD_ID }] });
+
+  expect(await screen.findByText('Léa’s credit')).toBeOnTheScreen();
+});
+
 test('tops up a child', async () => {
   const { server, user } = await renderApp({ route: ['TopUp', { childId: CHILD_ID }] });
-  expect(await screen.findByText('Léa’s credit')).toBeOnTheScreen();
 
-  await user.press(screen.getByRole('radio', { name: /^50/ }));
+  await user.press(await screen.findByRole('radio', { name: /^50/ }));
   await user.press(await findSubmitButton());
 
   await screen.findByText('50.00 € added.');
@@ -48,9 +53,14 @@ test.each(['4.99', '501', '1e3', '12.345'])('refuses the amount %s', async (amou
   expect(await findSubmitButton()).toBeDisabled();
 });
 
+test('cannot be submitted without a card', async () => {
+  await renderApp({ route: ROUTE, state: { savedCard: null } });
+
+  expect(await findSubmitButton()).toBeDisabled();
+});
+
 test('pays with a new card and saves it', async () => {
   const { server, user } = await renderApp({ route: ROUTE, state: { savedCard: null } });
-  expect(await findSubmitButton()).toBeDisabled();
 
   await user.press(await screen.findByRole('radio', { name: /New card/ }));
   await user.press(screen.getByRole('button', { name: 'Use test card' }));
