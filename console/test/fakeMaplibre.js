@@ -29,6 +29,10 @@ class Map extends Evented {
     return { x: lng * PIXELS_PER_DEGREE, y: -lat * PIXELS_PER_DEGREE };
   }
 
+  getContainer() {
+    return this.container;
+  }
+
   getSource() {
     return { setData() {} };
   }

@@ -12,11 +12,17 @@ function isOverlapping(first, second) {
   );
 }
 
-/** Leaves out each label that would cover an earlier one at the map's zoom. */
+function isClipped({ name, x }, mapWidthPx) {
+  const halfWidthPx = (name.length * CHARACTER_WIDTH_PX) / 2;
+  return [0, mapWidthPx].some((edgeX) => Math.abs(x - edgeX) < halfWidthPx);
+}
+
+/** Leaves out each label that would cover an earlier one or cross a side of the map. */
 function selectVisibleLabels(map, communes) {
   const labels = [];
   for (const commune of communes) {
     const label = { ...commune, ...map.project([commune.lng, commune.lat]) };
+    if (isClipped(label, map.getContainer().clientWidth)) continue;
     if (!labels.some((other) => isOverlapping(label, other))) labels.push(label);
   }
   return labels;

@@ -82,6 +82,7 @@ export function AreaMap({
           <MeetingPointPins
             meetingPoints={area.meeting_points}
             viewport={viewport}
+            bottomOffset={bottomOffset}
             onMeetingPointPress={onMeetingPointPress}
             onClusterPress={(center, zoom) =>
               setClusterZoom({ cameraInput, focus: { center, zoom } })

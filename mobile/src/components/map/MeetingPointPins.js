@@ -9,9 +9,18 @@ import { Touchable } from '../Touchable';
 import { MapLabel } from './MapLabel';
 import { createPinIndex, listPins, PIN_SIZE } from './pins';
 
-export function MeetingPointPins({ meetingPoints, viewport, onMeetingPointPress, onClusterPress }) {
+export function MeetingPointPins({
+  meetingPoints,
+  viewport,
+  bottomOffset,
+  onMeetingPointPress,
+  onClusterPress,
+}) {
   const index = useMemo(() => createPinIndex(meetingPoints), [meetingPoints]);
-  const pins = useMemo(() => listPins(index, viewport), [index, viewport]);
+  const pins = useMemo(
+    () => listPins(index, viewport, bottomOffset),
+    [index, viewport, bottomOffset],
+  );
 
   function handlePress(pin) {
     if (pin.expansionZoom) onClusterPress(pin.point, pin.expansionZoom + 1);

@@ -15,6 +15,9 @@ const POINT_LABEL_ZOOM = 11;
 const CHARACTER_WIDTH = 6.6;
 // Mapbox recommends at most about 100 marker views, and each label is one too.
 const MAX_PIN_COUNT = 60;
+// The corner that the locate button covers, at the bottom right of the visible map.
+const CONTROLS_WIDTH = 68;
+const CONTROLS_HEIGHT = 84;
 
 export function createPinIndex(meetingPoints) {
   const features = meetingPoints.map((meetingPoint) => ({
@@ -73,14 +76,22 @@ function listLabelBoxes(label, { x, y }) {
 }
 
 /** Sets `labelSide` on each pin: null when the label repeats an earlier one or fits nowhere. */
-function layOutLabels(pins, { zoom, bounds }) {
-  const [minX, maxX] = [bounds[0], bounds[2]].map((lng) => projectPoint({ lat: 0, lng }, zoom).x);
+function layOutLabels(pins, { zoom, bounds: [west, south, east] }, bottomOffset) {
+  const { x: minX } = projectPoint({ lat: south, lng: west }, zoom);
+  const { x: maxX, y: maxY } = projectPoint({ lat: south, lng: east }, zoom);
+  const controlsBox = {
+    left: maxX - CONTROLS_WIDTH,
+    right: maxX,
+    top: maxY - bottomOffset - CONTROLS_HEIGHT,
+    bottom: maxY,
+  };
   const pixels = pins.map((pin) => projectPoint(pin.point, zoom));
   const occupiedBoxes = pixels.map(({ x, y }) => createBox(x, y, PIN_SIZE + 4, PIN_SIZE + 4));
   const usedLabels = new Set();
   const isFree = (box) =>
     box.left >= minX &&
     box.right <= maxX &&
+    !isOverlapping(controlsBox, box) &&
     !occupiedBoxes.some((used) => isOverlapping(used, box));
 
   return pins.map((pin, pinIndex) => {
@@ -94,12 +105,15 @@ function layOutLabels(pins, { zoom, bounds }) {
   });
 }
 
-/** Returns the pins inside `viewport` (`{zoom, bounds}`), largest cluster first. */
-export function listPins(index, viewport) {
+/**
+ * Returns the pins inside `viewport` (`{zoom, bounds}`), largest cluster first. `bottomOffset` is
+ * the height that other views cover at the bottom of the map.
+ */
+export function listPins(index, viewport, bottomOffset = 0) {
   const pins = index
     .getClusters(viewport.bounds, Math.round(viewport.zoom))
     .map((feature) => toPin(index, feature, viewport.zoom))
     .sort((first, second) => second.meetingPoints.length - first.meetingPoints.length)
     .slice(0, MAX_PIN_COUNT);
-  return layOutLabels(pins, viewport);
+  return layOutLabels(pins, viewport, bottomOffset);
 }

@@ -29,6 +29,16 @@ test('a label moves to the left when another pin is on its right', () => {
   expect(pin.labelSide).toBe('left');
 });
 
+test('a label avoids the locate button', () => {
+  const { lat, lng } = CHANTEMERLE;
+  // The pin is about 140 px from the right edge and 35 px from the bottom.
+  const bounds = [lng - 0.01, lat - 0.0005, lng + 0.003, lat + 0.01];
+
+  const [pin] = listPins(index, { zoom: 15, bounds });
+
+  expect(pin.labelSide).toBe('left');
+});
+
 test('meeting points outside the viewport have no pin', () => {
   const pins = listPins(index, { zoom: 15, bounds: [6.58, 44.93, 6.6, 44.94] });
 

@@ -10,15 +10,17 @@ export function ProfileCard({ profile }) {
     <Card>
       <Row>
         <Avatar name={profile.name} size={52} />
-        <Column isFlexible align="flex-start">
+        <Column isFlexible>
           <Text variant="h4">{profile.name}</Text>
           {profile.email && (
-            <Text variant="small" color="textSecondary">
+            <Text variant="small" color="textSecondary" numberOfLines={1}>
               {profile.email}
             </Text>
           )}
           {!isAdultCustomer(profile.role) && (
-            <Badge tone="info" label={t(`account.roles.${profile.role}`)} />
+            <Row>
+              <Badge tone="info" label={t(`account.roles.${profile.role}`)} />
+            </Row>
           )}
         </Column>
         {profile.role !== 'child' && (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
-import { Card, Chip, ErrorNotice, ListRow, Row } from '../../../../components';
+import { Card, Chip, ErrorNotice, Icon, ListRow, Row, Text } from '../../../../components';
 import { useShareDocument } from '../../../../hooks/documents';
 import { useUpdateProfile } from '../../../../hooks/profile';
 import { LANGUAGES } from '../../../../i18n';
@@ -18,8 +18,12 @@ export function SettingsCard({ profile }) {
   const dataExport = useShareDocument();
   const exportData = () => dataExport.mutate(DATA_EXPORT);
   return (
-    <Card gap="xs">
-      <ListRow icon="language" title={t('account.language')}>
+    <Card gap="sm">
+      <Row gap="sm" justify="space-between" canWrap>
+        <Row>
+          <Icon name="language" />
+          <Text>{t('account.language')}</Text>
+        </Row>
         <Row gap="xs" role="radiogroup" aria-label={t('account.language')}>
           {LANGUAGES.map((language) => (
             <Chip
@@ -30,7 +34,7 @@ export function SettingsCard({ profile }) {
             />
           ))}
         </Row>
-      </ListRow>
+      </Row>
       <ErrorNotice error={update.error} />
       <ListRow
         icon="download"

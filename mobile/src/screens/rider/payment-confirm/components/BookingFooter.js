@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Notice } from '../../../../components';
+import { Button, ErrorNotice, Notice, Text } from '../../../../components';
 import { useProfile } from '../../../../hooks/profile';
 import { formatPrice, formatTime } from '../../../../i18n/format';
 import { getErrorMessage } from '../../../../services/apiError';
@@ -37,6 +37,11 @@ export function BookingFooter({ flow }) {
           isMissing={flow.isConsentMissing}
           onToggle={flow.toggleConsent}
         />
+      )}
+      {flow.payerSelection.canAddCard && !flow.payerSelection.payer && (
+        <Text variant="small" color="textSecondary" align="center">
+          {t('booking.confirm.choosePayer')}
+        </Text>
       )}
       <Button
         label={t(flow.isShared ? 'booking.confirm.bookUpTo' : 'booking.confirm.book', {
