@@ -138,7 +138,7 @@ test('a search without results says what to do', async () => {
 });
 
 test('a search without results offers the meeting points', async () => {
-  const { user } = await renderDropoffPicker();
+  const { user } = await renderDropoffPicker({ nearbyMeetingPoints: NEARBY_MEETING_POINTS });
   await typeSearch(user, 'zzzz');
   await screen.findByText('Meeting points in the valley');
 
