@@ -16,10 +16,10 @@ from reinette.rules.ride_states import TRACKED_STATES, RideState
 from reinette.rules.tracking import Stop, StopKind, list_remaining_stops
 from reinette.schemas.driver import DriverActionRequest
 from reinette.schemas.tracking import PositionRequest
-from reinette.services.area import get_area
-from reinette.services.driver_actions import submit_driver_action
-from reinette.services.positions import record_position
-from reinette.services.trips import assign_trip, lock_schedule, lock_trip_rides
+from reinette.services.area.area import get_area
+from reinette.services.driving.driver_actions import submit_driver_action
+from reinette.services.driving.positions import record_position
+from reinette.services.fleet.trips import assign_trip, lock_schedule, lock_trip_rides
 
 # The vehicle sets off from the nearest meeting point that is at least this far from the pickup.
 MIN_APPROACH_DISTANCE_M = 1500

@@ -6,7 +6,7 @@ from uuid import UUID
 import typer
 
 from reinette.commands.runner import run_with_database
-from reinette.services.import_execution import execute_import
+from reinette.services.area.import_execution import execute_import
 
 
 def main(import_id: UUID, path: Path) -> None:

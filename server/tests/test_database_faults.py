@@ -6,8 +6,8 @@ from sqlalchemy.exc import DBAPIError
 
 from dev.databases import connect_to_server
 from reinette.error_handling import convert_to_refusal
-from reinette.services import booking
-from reinette.services.trips import lock_schedule
+from reinette.services.booking import booking
+from reinette.services.fleet.trips import lock_schedule
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import CREDIT_PAYER, add_credit, get_credit_cents
 from tests.factories.rides import DEFAULT_PRICE_CENTS, build_booking_body, post_booking

@@ -9,7 +9,7 @@ from pydantic_core import to_jsonable_python
 
 from reinette.context import AppContext
 from reinette.models.accounts import Profile
-from reinette.services.sessions import create_session
+from reinette.services.accounts.sessions import create_session
 
 
 class ApiClient:

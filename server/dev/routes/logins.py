@@ -8,7 +8,7 @@ from reinette.models.accounts import Profile, Role
 from reinette.routes.dependencies import Context
 from reinette.schemas.accounts import SessionResponse
 from reinette.schemas.base import Email, Name, RequestModel
-from reinette.services.sessions import create_session
+from reinette.services.accounts.sessions import create_session
 
 router = APIRouter()
 

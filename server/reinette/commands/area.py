@@ -9,7 +9,7 @@ from reinette.clock import SystemClock
 from reinette.commands.runner import run_with_database
 from reinette.importers.report import SKIP_REASON_TEXTS, ImportSummary
 from reinette.models.area import ImportKind
-from reinette.services.import_execution import import_file
+from reinette.services.area.import_execution import import_file
 
 commands = typer.Typer()
 

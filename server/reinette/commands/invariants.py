@@ -4,8 +4,8 @@ import typer
 
 from reinette.commands.runner import exit_with_error, run_with_database
 from reinette.database import Database
-from reinette.services.fleet_invariants import find_fleet_violations
-from reinette.services.money_invariants import find_money_violations
+from reinette.services.fleet.fleet_invariants import find_fleet_violations
+from reinette.services.money.money_invariants import find_money_violations
 
 commands = typer.Typer()
 

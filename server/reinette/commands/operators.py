@@ -8,7 +8,7 @@ from pydantic import ValidationError
 from reinette.clock import SystemClock
 from reinette.commands.runner import exit_with_error, run_with_database
 from reinette.schemas.staff import StaffCreate
-from reinette.services import operators
+from reinette.services.accounts import operators
 
 commands = typer.Typer()
 

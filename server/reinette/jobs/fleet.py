@@ -1,8 +1,8 @@
 """Automatic assignment, and the improvement of reservations."""
 
 from reinette.scheduler import Job
-from reinette.services.auto_assignment import assign_due_trips
-from reinette.services.reservations import improve_reservations
+from reinette.services.fleet.auto_assignment import assign_due_trips
+from reinette.services.fleet.reservations import improve_reservations
 
 OPTIMIZATION_INTERVAL_S = 300
 

@@ -20,7 +20,7 @@ from reinette.schemas.accounts import (
     SessionResponse,
     VerifyRequest,
 )
-from reinette.services import account_deletion, data_export, profiles, sessions, sign_in
+from reinette.services.accounts import account_deletion, data_export, profiles, sessions, sign_in
 
 router = APIRouter(tags=["accounts"])
 

@@ -15,7 +15,7 @@ from reinette.schemas.area import (
     SearchQuery,
     SearchResponse,
 )
-from reinette.services import area_map, locations
+from reinette.services.area import area_map, locations
 
 router = APIRouter(tags=["area"])
 

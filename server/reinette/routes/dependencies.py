@@ -14,7 +14,7 @@ from reinette.context import AppContext
 from reinette.errors.base import ForbiddenError, UnauthenticatedError
 from reinette.language import Language, parse_accept_language
 from reinette.models.accounts import Profile, Role
-from reinette.services.sessions import Identity, authenticate_token
+from reinette.services.accounts.sessions import Identity, authenticate_token
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 

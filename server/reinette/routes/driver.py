@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from reinette.routes.dependencies import Context, Driver
 from reinette.schemas.driver import DriverActionRequest, DriverActionResponse, DriverTripsResponse
-from reinette.services import driver_actions, driver_trips
+from reinette.services.driving import driver_actions, driver_trips
 
 router = APIRouter(prefix="/driver", tags=["driver"])
 

@@ -14,7 +14,7 @@ from reinette.schemas.family import (
     PairingCodeResponse,
     PairRequest,
 )
-from reinette.services import child_removal, children, pairing
+from reinette.services.family import child_removal, children, pairing
 
 router = APIRouter(tags=["family"])
 

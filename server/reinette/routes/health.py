@@ -3,7 +3,7 @@
 from fastapi import APIRouter
 
 from reinette.routes.dependencies import Context
-from reinette.services.health import check_database
+from reinette.services.common.health import check_database
 
 router = APIRouter(tags=["health"])
 

@@ -11,8 +11,8 @@ from reinette.errors.base import NotFoundError
 from reinette.routes.dependencies import AdultCustomer, Context, Customer, RequestLanguage
 from reinette.schemas.invitations import InvitationLinkResponse, InvitationResponse
 from reinette.schemas.quotes import MAX_TOKEN_LENGTH
-from reinette.services import invitations
-from reinette.services.invitation_page import render_invitation_page
+from reinette.services.booking import invitations
+from reinette.services.booking.invitation_page import render_invitation_page
 
 PAGE_HEADERS = {
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",

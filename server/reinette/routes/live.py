@@ -13,8 +13,8 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from reinette.errors.base import UnauthenticatedError
 from reinette.event_hub import RESYNC_MESSAGE
 from reinette.routes.dependencies import Context
-from reinette.services.live_events import SESSION_REVOKED_EVENT, list_topics
-from reinette.services.sessions import authenticate_token
+from reinette.services.accounts.sessions import authenticate_token
+from reinette.services.common.live_events import SESSION_REVOKED_EVENT, list_topics
 
 TOKEN_TIMEOUT_S = 10
 SESSION_REVOKED_MESSAGE = json.dumps(SESSION_REVOKED_EVENT)

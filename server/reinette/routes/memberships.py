@@ -14,7 +14,7 @@ from reinette.schemas.memberships import (
     PlanPaymentRequest,
     PlanPaymentResponse,
 )
-from reinette.services import memberships, plan_payments, plans
+from reinette.services.memberships import memberships, plan_payments, plans
 
 router = APIRouter(tags=["memberships"])
 

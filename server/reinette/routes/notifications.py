@@ -14,7 +14,7 @@ from reinette.schemas.notifications import (
     PushTokenUpdate,
     UnreadCounts,
 )
-from reinette.services import inbox, push
+from reinette.services.messages import inbox, push
 
 router = APIRouter(tags=["notifications"])
 

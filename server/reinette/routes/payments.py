@@ -7,8 +7,8 @@ from fastapi import APIRouter, Response
 
 from reinette.routes.dependencies import AdultCustomer, AnyUser, Context, Customer
 from reinette.schemas.payments import CardRequest, CardResponse, PaymentOptionsResponse
-from reinette.services import receipt_downloads, saved_cards
-from reinette.services.receipt_downloads import ReceiptFile
+from reinette.services.money import receipt_downloads, saved_cards
+from reinette.services.money.receipt_downloads import ReceiptFile
 
 router = APIRouter(tags=["payments"])
 

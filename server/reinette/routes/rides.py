@@ -17,7 +17,8 @@ from reinette.schemas.rides import (
     RidePaymentRequest,
     RideSummary,
 )
-from reinette.services import booking, quotes, ride_checkout, ride_ending, ride_views
+from reinette.services.booking import booking, quotes, ride_checkout
+from reinette.services.rides import ride_ending, ride_views
 
 router = APIRouter(tags=["rides"])
 

@@ -11,7 +11,7 @@ from reinette.schemas.ride_locations import (
     SavedLocationResponse,
     UserLocationsResponse,
 )
-from reinette.services import saved_locations
+from reinette.services.area import saved_locations
 
 router = APIRouter(prefix="/me/locations", tags=["locations"])
 

@@ -9,7 +9,7 @@ from reinette.models.accounts import Profile, Role
 from reinette.routes.dependencies import Context, require_role
 from reinette.schemas.base import Page, PageQuery
 from reinette.schemas.support import SupportMessageCreate, SupportMessageResponse
-from reinette.services import support
+from reinette.services.messages import support
 
 ThreadUser = Annotated[
     Profile, Depends(require_role(Role.RIDER, Role.PARENT, Role.CHILD, Role.DRIVER))

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from reinette.routes.dependencies import AnyUser, Context, Driver
 from reinette.schemas.tracking import PositionRequest, PositionResponse, RidePositionResponse
-from reinette.services import positions, ride_tracking
+from reinette.services.driving import positions, ride_tracking
 
 router = APIRouter(tags=["tracking"])
 

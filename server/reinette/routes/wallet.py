@@ -16,7 +16,7 @@ from reinette.schemas.wallet import (
     TopUpResponse,
     WalletResponse,
 )
-from reinette.services import wallet
+from reinette.services.money import wallet
 
 router = APIRouter(tags=["wallet"])
 

@@ -3,7 +3,7 @@ import asyncio
 from typer.testing import CliRunner
 
 from reinette.cli import cli
-from reinette.services.operators import list_operators
+from reinette.services.accounts.operators import list_operators
 
 
 async def run_create_operator(database_url, email="helene@example.com"):

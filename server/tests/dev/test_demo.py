@@ -5,8 +5,8 @@ from sqlmodel import func, select
 
 from dev.demo import seed_demo_data
 from reinette.models.rides import Ride
-from reinette.services.fleet_invariants import find_fleet_violations
-from reinette.services.money_invariants import find_money_violations
+from reinette.services.fleet.fleet_invariants import find_fleet_violations
+from reinette.services.money.money_invariants import find_money_violations
 
 
 async def count_rides(context):

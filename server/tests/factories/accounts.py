@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from uuid import uuid4
 
 from reinette.models.accounts import Profile, Role
-from reinette.services.sessions import create_session
+from reinette.services.accounts.sessions import create_session
 
 
 @dataclass(frozen=True)

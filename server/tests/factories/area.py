@@ -4,8 +4,8 @@ from tempfile import TemporaryDirectory
 
 from reinette.geo.points import Point
 from reinette.models.area import ImportKind
-from reinette.services.import_execution import import_file
-from reinette.services.locations import search_locations
+from reinette.services.area.import_execution import import_file
+from reinette.services.area.locations import search_locations
 
 # Bundled meeting points.
 BRIANCON_STATION = Point(44.8892, 6.6330)

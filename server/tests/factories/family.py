@@ -1,6 +1,6 @@
 from reinette.models.accounts import Role
 from reinette.models.notifications import NotificationKind
-from reinette.services.notifications import notify_user
+from reinette.services.messages.notifications import notify_user
 from tests.factories.accounts import create_user
 
 

@@ -4,8 +4,8 @@ from itertools import count
 from reinette.models.accounts import Role
 from reinette.models.fleet import Trip, Vehicle
 from reinette.models.rides import Ride
-from reinette.services import trips
-from reinette.services.fleet_invariants import find_fleet_violations
+from reinette.services.fleet import trips
+from reinette.services.fleet.fleet_invariants import find_fleet_violations
 from tests.factories.accounts import SignedInUser, create_user
 
 vehicle_numbers = count(1)

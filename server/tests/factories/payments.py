@@ -6,10 +6,13 @@ from reinette.models.accounts import Profile
 from reinette.models.credit import CreditEntry, CreditEntryKind
 from reinette.models.memberships import Membership, PlanCode
 from reinette.models.payments import Payment, PaymentPurpose
-from reinette.services import saved_cards
-from reinette.services.credit import post_credit_entry
-from reinette.services.payment_reconciliation import reconcile_payments, send_payment_operations
-from reinette.services.payments import pay_with_credit
+from reinette.services.money import saved_cards
+from reinette.services.money.credit import post_credit_entry
+from reinette.services.money.payment_reconciliation import (
+    reconcile_payments,
+    send_payment_operations,
+)
+from reinette.services.money.payments import pay_with_credit
 
 VISA_TOKEN = "fake_visa_4242_1230"
 DECLINED_TOKEN = "fake_visa_0002_1230"

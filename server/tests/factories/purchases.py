@@ -6,7 +6,7 @@ from io import BytesIO
 from pypdf import PdfReader
 from sqlalchemy import text
 
-from reinette.services.money_invariants import find_money_violations
+from reinette.services.money.money_invariants import find_money_violations
 from tests.factories.driver import book_assigned_ride, perform_actions
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import NEW_CARD_PAYER

@@ -6,12 +6,12 @@ from reinette.models.rides import Ride
 from reinette.rules.ride_states import OPEN_STATES, RideState
 from reinette.schemas.quotes import QuoteRequest
 from reinette.schemas.rides import BookingRequest
-from reinette.services import booking, quotes
-from reinette.services.area import get_area
-from reinette.services.ride_access import lock_ride
-from reinette.services.ride_ending import end_ride
-from reinette.services.ride_events import transition_ride
-from reinette.services.trips import lock_schedule
+from reinette.services.area.area import get_area
+from reinette.services.booking import booking, quotes
+from reinette.services.fleet.trips import lock_schedule
+from reinette.services.rides.ride_access import lock_ride
+from reinette.services.rides.ride_ending import end_ride
+from reinette.services.rides.ride_events import transition_ride
 from tests.factories.area import BRIANCON_STATION, CHANTEMERLE
 from tests.factories.payments import CREDIT_PAYER, NEW_CARD_PAYER
 

@@ -5,7 +5,7 @@ import pytest
 from reinette.errors import area_imports as errors
 from reinette.geo.points import Point
 from reinette.importers.limits import MAX_FILE_MB
-from reinette.services.area import get_area
+from reinette.services.area.area import get_area
 from tests.factories.area import (
     OUTSIDE_AREA,
     build_address_csv,

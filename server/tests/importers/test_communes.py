@@ -6,7 +6,7 @@ from shapely.geometry import mapping
 
 from reinette.errors import area_imports as errors
 from reinette.geo.points import Point
-from reinette.services.area import get_area
+from reinette.services.area.area import get_area
 from tests.factories.area import get_counts, import_content
 
 LARGER_MONTGENEVRE = shapely.box(6.70, 44.91, 6.95, 44.95)

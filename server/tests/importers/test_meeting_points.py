@@ -5,7 +5,7 @@ import pytest
 
 from reinette.errors import area_imports as errors
 from reinette.schemas.area_editing import MeetingPointInput
-from reinette.services.meeting_points import list_meeting_points, update_meeting_point
+from reinette.services.area.meeting_points import list_meeting_points, update_meeting_point
 from tests.factories.area import get_counts, import_content
 
 HEADER = "stop_name,stop_lat,stop_lon,location_type\n"

@@ -3,7 +3,7 @@ import pytest
 
 from reinette.errors import area_imports as errors
 from reinette.geo.points import Point, calculate_haversine_m
-from reinette.services.area import get_area
+from reinette.services.area.area import get_area
 from tests.factories.area import (
     BRIANCON_STATION,
     CHANTEMERLE,

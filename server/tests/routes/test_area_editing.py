@@ -5,7 +5,7 @@ from sqlmodel import select
 
 from reinette.geo.points import Point
 from reinette.models.audit import AuditEntry
-from reinette.services.area import get_area
+from reinette.services.area.area import get_area
 from tests.factories.area import (
     CHANTEMERLE,
     MONTGENEVRE,

@@ -5,9 +5,9 @@ import pytest
 from reinette.context import create_context
 from reinette.importers.limits import MAX_FILE_MB
 from reinette.models.area import ImportKind
-from reinette.services.area import get_area
-from reinette.services.area_imports import IMPORT_TIMEOUT, fail_abandoned_imports
-from reinette.services.import_uploads import register_import
+from reinette.services.area.area import get_area
+from reinette.services.area.area_imports import IMPORT_TIMEOUT, fail_abandoned_imports
+from reinette.services.area.import_uploads import register_import
 from tests.factories.area import import_content, search_labels
 
 STOPS = "name,lat,lon\nLe Lavoir,44.9100,6.6400\nGap,44.5594,6.0786\n"

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from reinette.models.accounts import Role
-from reinette.services.audit import record_audit_entry
+from reinette.services.common.audit import record_audit_entry
 from tests.factories.accounts import create_user
 
 

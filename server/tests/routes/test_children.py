@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from reinette.models.accounts import Role
-from reinette.services.children import MAX_CHILD_COUNT
+from reinette.services.family.children import MAX_CHILD_COUNT
 from tests.factories.accounts import create_user
 from tests.factories.family import create_child, create_parent
 from tests.factories.payments import add_credit, get_credit_cents

@@ -8,7 +8,7 @@ from sqlmodel import select
 from reinette.models.receipts import Receipt
 from reinette.models.rides import RideEvent, RideEventKind
 from reinette.rules.driver_actions import DriverActionKind
-from reinette.services import trips
+from reinette.services.fleet import trips
 from tests.factories.driver import book_assigned_ride, cancel_as_rider, perform_actions, post_action
 from tests.factories.fleet import create_vehicle, post_assignment
 from tests.factories.rides import fetch_ride_detail

@@ -1,7 +1,7 @@
 import pytest
 import websockets
 
-from reinette.services.live_events import publish_live_event
+from reinette.services.common.live_events import publish_live_event
 from tests.live_server import connect_live, wait_for_event
 
 

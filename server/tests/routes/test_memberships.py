@@ -5,8 +5,8 @@ from uuid import uuid4
 import pytest
 
 from dev.fake_payments import FakePaymentMode
-from reinette.services.member_discounts import get_member_discount_pct
-from reinette.services.memberships import redeem_unclaimed_payments
+from reinette.services.memberships.member_discounts import get_member_discount_pct
+from reinette.services.memberships.memberships import redeem_unclaimed_payments
 from tests.factories.accounts import create_user
 from tests.factories.family import create_child, create_parent
 from tests.factories.payments import (

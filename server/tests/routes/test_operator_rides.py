@@ -4,7 +4,8 @@ from datetime import timedelta
 
 import pytest
 
-from reinette.services import csv_export, ride_search
+from reinette.services.common import csv_export
+from reinette.services.rides import ride_search
 from tests.factories.accounts import create_user
 from tests.factories.family import create_child, create_parent
 from tests.factories.fleet import assign_ride, create_vehicle

@@ -4,7 +4,7 @@ import pytest
 from sqlmodel import select
 
 from reinette.models.family import PairingCode
-from reinette.services.pairing import PAIR_CLIENT_LIMIT
+from reinette.services.family.pairing import PAIR_CLIENT_LIMIT
 from tests.factories.family import create_child
 from tests.live_server import connect_live, wait_for_event
 

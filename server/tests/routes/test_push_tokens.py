@@ -1,8 +1,8 @@
 import pytest
 
 from reinette.gateways.push import DevicePlatform, DeviceToken
-from reinette.services import push
-from reinette.services.outbox import deliver_due_notifications
+from reinette.services.messages import push
+from reinette.services.messages.outbox import deliver_due_notifications
 from tests.factories.family import (
     create_child,
     create_notification,

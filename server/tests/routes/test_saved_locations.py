@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from reinette.services.saved_locations import MAX_SAVED_LOCATIONS
+from reinette.services.area.saved_locations import MAX_SAVED_LOCATIONS
 from tests.factories.accounts import create_user
 from tests.factories.area import CHANTEMERLE, LE_MONETIER, OUTSIDE_AREA
 from tests.factories.fleet import create_vehicle

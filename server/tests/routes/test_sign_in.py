@@ -3,8 +3,9 @@ import re
 
 import pytest
 
-from reinette.services import mail, sign_in
-from reinette.services.sessions import delete_expired_sessions
+from reinette.services.accounts import sign_in
+from reinette.services.accounts.sessions import delete_expired_sessions
+from reinette.services.messages import mail
 from tests.factories.accounts import create_user
 
 EMAIL = "noah@example.com"

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from reinette.models.accounts import Role
-from reinette.services.support import MESSAGE_LIMIT, PREVIEW_LENGTH
+from reinette.services.messages.support import MESSAGE_LIMIT, PREVIEW_LENGTH
 from tests.factories.accounts import create_user
 from tests.factories.family import list_inbox
 from tests.live_server import connect_live, wait_for_event

@@ -7,8 +7,8 @@ from dev.environment import create_dev_settings
 from reinette.app import create_app
 from reinette.geo.points import Point
 from reinette.models.tracking import LatestVehiclePosition, VehiclePosition
-from reinette.services.area import get_area
-from reinette.services.positions import delete_expired_positions
+from reinette.services.area.area import get_area
+from reinette.services.driving.positions import delete_expired_positions
 from tests.factories.accounts import create_user
 from tests.factories.area import BRIANCON_STATION, CHANTEMERLE, LE_MONETIER
 from tests.factories.driver import (

@@ -6,8 +6,8 @@ from sqlalchemy.exc import IntegrityError
 from dev.fake_payments import FakePaymentMode
 from reinette.errors.payments import AccountClosedError
 from reinette.schemas.wallet import TopUpRequest
-from reinette.services.account_deletion import delete_account
-from reinette.services.wallet import top_up_credit
+from reinette.services.accounts.account_deletion import delete_account
+from reinette.services.money.wallet import top_up_credit
 from tests.factories.family import create_child, create_parent
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import (

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from reinette.language import Language
-from reinette.services.csv_export import format_cell, format_lines, to_euros
+from reinette.services.common.csv_export import format_cell, format_lines, to_euros
 
 
 @pytest.mark.parametrize("text", ["=1+1", "+33639981234", "-2+3", "@SUM(A1)", "\t=1", " =1", "＝1"])

@@ -12,9 +12,9 @@ from reinette.gateways.push import PushDeliveryError
 from reinette.gateways.smtp import SmtpMailGateway
 from reinette.models.accounts import Profile
 from reinette.models.notifications import NotificationKind
-from reinette.services import push
-from reinette.services.anonymization import anonymize_profile
-from reinette.services.outbox import LEASE_DURATION, deliver_due_notifications
+from reinette.services.accounts.anonymization import anonymize_profile
+from reinette.services.messages import push
+from reinette.services.messages.outbox import LEASE_DURATION, deliver_due_notifications
 from tests.factories.family import (
     create_notification,
     create_parent,

@@ -14,8 +14,8 @@ from dev.fake_payments import FakePaymentMode
 from dev.ports import find_free_port
 from reinette.rules.ride_states import RideState
 from reinette.scheduler import run_all_jobs
-from reinette.services import payment_gateway
-from reinette.services.payment_reconciliation import send_payment_operations
+from reinette.services.money import payment_gateway
+from reinette.services.money.payment_reconciliation import send_payment_operations
 from tests.factories.driver import cancel_as_rider
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import (

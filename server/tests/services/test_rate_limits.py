@@ -5,7 +5,7 @@ import pytest
 
 from reinette.context import create_context
 from reinette.errors.base import RateLimitedError
-from reinette.services.rate_limits import RateLimit, enforce_rate_limit
+from reinette.services.common.rate_limits import RateLimit, enforce_rate_limit
 
 LIMIT = RateLimit("test", max_requests=5, window=timedelta(minutes=10))
 

@@ -6,7 +6,7 @@ from sqlmodel import col, select
 from reinette.errors.ride_states import InvalidTransitionError
 from reinette.models.rides import Ride, RideEvent
 from reinette.rules.ride_states import RideState
-from reinette.services.ride_events import transition_ride
+from reinette.services.rides.ride_events import transition_ride
 from tests.factories.fleet import assign_ride, create_vehicle
 from tests.factories.rides import book_ride
 

@@ -8,8 +8,8 @@ from reinette.language import Language
 from reinette.models.notifications import NotificationKind
 from reinette.models.rides import RideEventKind
 from reinette.scheduler import run_all_jobs
-from reinette.services.notification_texts import TEXTS
-from reinette.services.ride_events import record_ride_event
+from reinette.services.messages.notification_texts import TEXTS
+from reinette.services.rides.ride_events import record_ride_event
 from tests.factories.accounts import create_user
 from tests.factories.driver import (
     book_assigned_ride,

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from reinette.errors.base import UnauthenticatedError
-from reinette.services import sessions
+from reinette.services.accounts import sessions
 
 
 class DatetimeAfterExpiry(datetime):

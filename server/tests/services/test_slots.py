@@ -7,8 +7,8 @@ from sqlalchemy.exc import IntegrityError
 
 from reinette.errors.fleet import NoVehicleAvailableError, PartyTooLargeError
 from reinette.models.fleet import Trip
-from reinette.services.reservations import improve_reservations
-from reinette.services.ride_checkout import resolve_unpaid_rides
+from reinette.services.booking.ride_checkout import resolve_unpaid_rides
+from reinette.services.fleet.reservations import improve_reservations
 from tests.factories.accounts import create_user
 from tests.factories.area import BRIANCON_STATION, CHANTEMERLE, LE_MONETIER, NEVACHE
 from tests.factories.driver import (

@@ -6,7 +6,7 @@ import pytest
 
 from reinette.models.fleet import AutoAssignMode
 from reinette.scheduler import run_all_jobs
-from reinette.services.auto_assignment import set_auto_assign_mode
+from reinette.services.fleet.auto_assignment import set_auto_assign_mode
 from tests.factories.accounts import create_user
 from tests.factories.fleet import create_vehicle
 from tests.factories.payments import DECLINED_CARD_PAYER

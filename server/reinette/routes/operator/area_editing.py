@@ -12,7 +12,7 @@ from reinette.schemas.area_editing import (
     MeetingPointInput,
     MeetingPointResponse,
 )
-from reinette.services import destinations, meeting_points
+from reinette.services.area import destinations, meeting_points
 
 router = APIRouter(prefix="/operator", tags=["area"])
 

@@ -14,7 +14,7 @@ from reinette.models.area import ImportKind
 from reinette.routes.dependencies import Context, Operator, RequestLanguage
 from reinette.schemas.area_imports import AreaDataResponse, ImportResponse
 from reinette.schemas.base import Page, PageQuery
-from reinette.services import area_imports, import_uploads
+from reinette.services.area import area_imports, import_uploads
 
 router = APIRouter(prefix="/operator", tags=["area"])
 

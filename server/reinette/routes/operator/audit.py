@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query
 from reinette.routes.dependencies import Context, Operator
 from reinette.schemas.audit import AuditEntryResponse, AuditQuery
 from reinette.schemas.base import Page
-from reinette.services import audit_log
+from reinette.services.reports import audit_log
 
 router = APIRouter(prefix="/operator/audit", tags=["audit"])
 

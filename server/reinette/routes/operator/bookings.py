@@ -13,7 +13,8 @@ from reinette.schemas.rides import (
     RideDetail,
     RidePaymentRequest,
 )
-from reinette.services import booking, quotes, ride_checkout, ride_ending, ride_views
+from reinette.services.booking import booking, quotes, ride_checkout
+from reinette.services.rides import ride_ending, ride_views
 
 router = APIRouter(prefix="/operator", tags=["rides"])
 

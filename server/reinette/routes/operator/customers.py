@@ -15,7 +15,7 @@ from reinette.schemas.customers import (
     CustomerRow,
     CustomerSearchRow,
 )
-from reinette.services import customers
+from reinette.services.accounts import customers
 
 router = APIRouter(prefix="/operator/customers", tags=["customers"])
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from reinette.routes.dependencies import Context, Operator
 from reinette.schemas.dashboard import DashboardResponse
-from reinette.services import dashboard
+from reinette.services.reports import dashboard
 
 router = APIRouter(prefix="/operator/dashboard", tags=["dashboard"])
 

@@ -14,7 +14,7 @@ from reinette.schemas.dispatch import (
     DispatchSettingsBody,
     TripDetail,
 )
-from reinette.services import assignments, auto_assignment, dispatch_board
+from reinette.services.fleet import assignments, auto_assignment, dispatch_board
 
 router = APIRouter(prefix="/operator", tags=["dispatch"])
 

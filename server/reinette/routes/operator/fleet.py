@@ -14,7 +14,7 @@ from reinette.schemas.fleet import (
     VehicleUpdate,
 )
 from reinette.schemas.staff import StaffCreate
-from reinette.services import drivers, vehicles
+from reinette.services.fleet import drivers, vehicles
 
 router = APIRouter(prefix="/operator", tags=["fleet"])
 

@@ -10,7 +10,7 @@ from reinette.models.memberships import PlanCode
 from reinette.routes.dependencies import Context, Operator
 from reinette.schemas.base import Page
 from reinette.schemas.memberships import MemberQuery, MemberResponse, MembershipOverview, PlanUpdate
-from reinette.services import members, plans
+from reinette.services.memberships import members, plans
 
 router = APIRouter(prefix="/operator", tags=["memberships"])
 

@@ -18,7 +18,13 @@ from reinette.schemas.operator_payments import (
 )
 from reinette.schemas.receipts import CompanyResponse, CompanyUpdate
 from reinette.schemas.wallet import CreditAdjustmentRequest, WalletResponse
-from reinette.services import company, credit_adjustments, payment_export, payment_search, refunds
+from reinette.services.money import (
+    company,
+    credit_adjustments,
+    payment_export,
+    payment_search,
+    refunds,
+)
 
 router = APIRouter(prefix="/operator", tags=["payments"])
 

@@ -9,7 +9,7 @@ from reinette.routes.csv_response import CsvResponse
 from reinette.routes.dependencies import Context, Operator, RequestLanguage
 from reinette.schemas.base import Page
 from reinette.schemas.operator_rides import OperatorRideDetail, RideFilter, RideRow, RideSearchQuery
-from reinette.services import operator_ride_detail, ride_export, ride_search
+from reinette.services.rides import operator_ride_detail, ride_export, ride_search
 
 router = APIRouter(prefix="/operator/rides", tags=["rides"])
 

@@ -7,7 +7,7 @@ from fastapi import APIRouter
 
 from reinette.routes.dependencies import Context, Operator
 from reinette.schemas.staff import StaffCreate, StaffResponse, StaffUpdate
-from reinette.services import operators
+from reinette.services.accounts import operators
 
 router = APIRouter(prefix="/operator/staff", tags=["staff"])
 

@@ -15,7 +15,7 @@ from reinette.schemas.support import (
     SupportThreadQuery,
     SupportThreadResponse,
 )
-from reinette.services import support, support_threads
+from reinette.services.messages import support, support_threads
 
 router = APIRouter(prefix="/operator/support", tags=["support"])
 

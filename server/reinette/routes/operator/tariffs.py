@@ -15,7 +15,7 @@ from reinette.schemas.tariffs import (
     ServiceTypeResponse,
     ServiceTypeUpdate,
 )
-from reinette.services import calendar, tariffs
+from reinette.services.booking import calendar, tariffs
 
 router = APIRouter(prefix="/operator", tags=["tariffs"])
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from reinette.services.auto_assignment import assign_due_trips
+from reinette.services.fleet.auto_assignment import assign_due_trips
 from tests.factories.accounts import create_user
 from tests.factories.area import TURIN_AIRPORT
 from tests.factories.driver import book_assigned_ride, perform_actions

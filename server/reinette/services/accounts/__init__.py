@@ -1,0 +1,1 @@
+"""Sign-in, sessions, profiles, staff and personal data."""

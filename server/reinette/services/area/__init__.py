@@ -1,0 +1,1 @@
+"""The served area, its locations and its imports."""

@@ -1,0 +1,1 @@
+"""Quotes, booking, shared groups and invitations."""

@@ -1,0 +1,1 @@
+"""Driver actions and live tracking."""

@@ -1,0 +1,1 @@
+"""Children and the pairing of their phones."""

@@ -1,0 +1,1 @@
+"""Vehicles, trips and dispatch."""

@@ -1,0 +1,1 @@
+"""Payments, credit, refunds and receipts."""

@@ -1,0 +1,1 @@
+"""The dashboard, the audit log and the invariant check."""

@@ -1,0 +1,1 @@
+"""Access to, views of and changes to a booked ride."""
