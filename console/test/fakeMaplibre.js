@@ -1,4 +1,4 @@
-// jsdom has no WebGL. This stand-in loads at once, and attaches markers to the map's container.
+// jsdom has no WebGL. This fake loads at once, and attaches markers to the map's container.
 
 class Evented {
   #target = new EventTarget();
