@@ -1,7 +1,7 @@
 // Applies the actions that the server has not reflected yet, so driving works without coverage.
+import { isSamePoint } from '../../utils/geometry';
 import { ACTIVE_STATES, STARTED_STATES } from '../../utils/rideStates';
 
-import { isSamePoint } from '../../utils/geometry';
 
 // The server enforces the same wait.
 const NO_SHOW_WAIT_MS = 10 * 60 * 1000;
