@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { performActions, postPosition } from '../support/driving.js';
 import { expect, test } from '../support/fixtures.js';
-import { assignRide, createVehicle } from '../support/fleet.js';
+import { assignRide, createVehicle, reassignTrip } from '../support/fleet.js';
 import { navigateTo, getExactButton, openTab } from '../support/page.js';
 import { bookRide, setFlatPrice } from '../support/rides.js';
 
@@ -138,13 +138,11 @@ test('a ride moved to another vehicle leaves its first driver a notice', async (
   openApp,
 }) => {
   const { driver, ride } = await arrangeRide(server);
-  const trip = await assignRide(server, ride);
-  const otherVan = await createVehicle(server, { driverName: 'Inès Roche' });
-  const operator = await server.signIn({ role: 'operator' });
+  await assignRide(server, ride);
   const page = await openApp(driver);
-  await getButton(page, 'Accept').waitFor();
+  await getExactButton(page, 'Accept').waitFor();
 
-  await operator.post(`/operator/trips/${trip.id}/assign`, { vehicle_id: otherVan.id });
+  await reassignTrip(server, driver);
 
   await expect(page.getByText(/^The pickup at Chantemerle .* is no longer yours/)).toBeVisible();
 });

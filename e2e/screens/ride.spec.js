@@ -1,7 +1,7 @@
 import { defineAppScreen } from '../support/capture.js';
 import { performActions, postPosition } from '../support/driving.js';
 import { createChild } from '../support/family.js';
-import { assignRide, createVehicle } from '../support/fleet.js';
+import { assignRide, createVehicle, reassignTrip } from '../support/fleet.js';
 import { topUp } from '../support/money.js';
 import { navigateTo, getExactButton, openTab } from '../support/page.js';
 import { DECLINED_CARD_PAYER, bookRide } from '../support/rides.js';
@@ -134,12 +134,7 @@ defineDriverScreen('drive-child-waiting', {
 });
 defineDriverScreen('drive-reassigned', {
   actions: ['accept'],
-  async after({ server, driver }) {
-    const [trip] = (await driver.get('/driver/trips')).trips;
-    const otherVan = await createVehicle(server, { driverName: 'Inès Roche' });
-    const operator = await server.signIn({ role: 'operator' });
-    await operator.post(`/operator/trips/${trip.id}/assign`, { vehicle_id: otherVan.id });
-  },
+  after: ({ server, driver }) => reassignTrip(server, driver),
 });
 defineDriverScreen('driver-rides', {
   actions: ['accept'],

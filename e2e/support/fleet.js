@@ -32,3 +32,14 @@ export async function assignRide(server, ride) {
   });
   return trip;
 }
+
+/** Moves the first trip of `driver` to a new vehicle. */
+export async function reassignTrip(server, driver) {
+  const [trip] = (await driver.get('/driver/trips')).trips;
+  const vehicle = await createVehicle(server, { driverName: 'Inès Roche' });
+  const operator = await server.signIn({ role: 'operator', name: 'Paul Martin' });
+  await operator.post(`/operator/trips/${trip.id}/assign`, {
+    vehicle_id: vehicle.id,
+    is_reassignment: true,
+  });
+}

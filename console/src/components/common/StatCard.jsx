@@ -4,7 +4,7 @@ import Skeleton from './Skeleton';
 
 export function StatGrid({ children }) {
   return (
-    <div className="grid gap-4 sm:grid-cols-2 xl:auto-cols-fr xl:grid-flow-col xl:grid-cols-none">
+    <div className="grid gap-4 sm:grid-cols-2 sm:max-xl:*:odd:last:col-span-2 xl:auto-cols-fr xl:grid-flow-col xl:grid-cols-none">
       {children}
     </div>
   );

@@ -23,12 +23,14 @@ export default function MemberTable({ label, params, empty, onSendGift }) {
     {
       title: t('fields.member'),
       render: (member) => (
-        <Link to={`/customers/${member.user_id}`} className="link">
-          {member.name || t('payments:unnamedCustomer')}
-        </Link>
+        <>
+          <Link to={`/customers/${member.user_id}`} className="link">
+            {member.name || t('payments:unnamedCustomer')}
+          </Link>
+          <span className="block text-xs text-secondary">{member.email}</span>
+        </>
       ),
     },
-    { title: t('common:fields.email'), render: (member) => member.email },
     { title: t('common:fields.phone'), render: (member) => <PhoneLink phone={member.phone} /> },
     { title: t('fields.plan'), render: (member) => t(`plans.${member.plan}`) },
     {

@@ -18,6 +18,7 @@ const MAX_PIN_COUNT = 60;
 // The corner that the locate button covers, at the bottom right of the visible map.
 const CONTROLS_WIDTH = 68;
 const CONTROLS_HEIGHT = 84;
+const CREDITS_HEIGHT = 22;
 
 export function createPinIndex(meetingPoints) {
   const features = meetingPoints.map((meetingPoint) => ({
@@ -91,6 +92,7 @@ function layOutLabels(pins, { zoom, bounds: [west, south, east] }, bottomOffset)
   const isFree = (box) =>
     box.left >= minX &&
     box.right <= maxX &&
+    box.bottom <= maxY - bottomOffset - CREDITS_HEIGHT &&
     !isOverlapping(controlsBox, box) &&
     !occupiedBoxes.some((used) => isOverlapping(used, box));
 

@@ -2,7 +2,6 @@
 import { isSamePoint } from '../../utils/geometry';
 import { ACTIVE_STATES, STARTED_STATES } from '../../utils/rideStates';
 
-
 // The server enforces the same wait.
 const NO_SHOW_WAIT_MS = 10 * 60 * 1000;
 

@@ -181,6 +181,16 @@ describe('cancellation', () => {
     expect(await screen.findByText('You pay nothing.')).toBeOnTheScreen();
   });
 
+  test('is confirmed with haptics', async () => {
+    const { adapters, user } = await renderRide(buildRide());
+
+    await user.press(getButton('Cancel'));
+    await user.press(getButton('Cancel for free'));
+
+    await screen.findByText('You pay nothing.');
+    expect(adapters.haptics.notifySuccess).toHaveBeenCalledTimes(1);
+  });
+
   test('states its fee after assignment', async () => {
     const { user } = await renderRide(buildRide(ASSIGNED));
 
