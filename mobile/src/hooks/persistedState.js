@@ -1,10 +1,10 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED } from '../services/queryClient';
+import { LOCAL_DOMAIN, PERSISTED } from '../services/queryClient';
 
 /** Like `useState`, but the value survives a restart. Sign-out clears it with the query cache. */
 export function usePersistedState(name, initialValue) {
   const queryClient = useQueryClient();
-  const queryKey = ['local', name];
+  const queryKey = [LOCAL_DOMAIN, name];
   const { data } = useQuery({
     ...PERSISTED,
     queryKey,

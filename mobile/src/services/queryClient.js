@@ -10,6 +10,9 @@ const CACHE_VERSION = '1';
 /** Query option that keeps the data on the phone, for offline use after a restart. */
 export const PERSISTED = { meta: { isPersisted: true }, gcTime: CACHE_LIFETIME_MS };
 
+/** The first key element of the queries that hold the user's own input, not a response. */
+export const LOCAL_DOMAIN = 'local';
+
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {

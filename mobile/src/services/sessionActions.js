@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sessionEnded, sessionStarted, sessionUnreadable } from '../store/sessionSlice';
+import { LOCAL_DOMAIN } from './queryClient';
 
-// The user who owns the queued driver actions and the idempotency keys in AsyncStorage.
+// The user who owns the stored driver actions, idempotency keys and unsent messages.
 const OWNER_ID_KEY = 'session.ownerId';
 
 export function createSessionActions({ driverSync, tokenStore }, store, queryClient) {
+  function clearResponses() {
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== LOCAL_DOMAIN });
+  }
+
   async function clearStoredData() {
+    queryClient.clear();
     await driverSync.reset();
     await AsyncStorage.clear();
   }
@@ -15,7 +21,7 @@ export function createSessionActions({ driverSync, tokenStore }, store, queryCli
     // First, so that the screens unmount before their data is cleared.
     store.dispatch(sessionEnded());
     await tokenStore.remove();
-    queryClient.clear();
+    clearResponses();
     await driverSync.suspend();
   }
 
@@ -31,7 +37,7 @@ export function createSessionActions({ driverSync, tokenStore }, store, queryCli
     },
     /** Takes the API's `SessionResponse`. */
     async startSession({ token, user_id: userId }) {
-      queryClient.clear();
+      clearResponses();
       if ((await AsyncStorage.getItem(OWNER_ID_KEY)) !== userId) await clearStoredData();
       await AsyncStorage.setItem(OWNER_ID_KEY, userId);
       await tokenStore.write(token);

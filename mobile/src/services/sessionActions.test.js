@@ -6,18 +6,19 @@ import { createStore } from '../store';
 import { ApiError } from './apiError';
 import { createDriverSync } from './driver/driverSync';
 import { readPendingRequest, sendIdempotently } from './idempotency';
-import { createQueryClient } from './queryClient';
+import { LOCAL_DOMAIN, createQueryClient } from './queryClient';
 import { createSessionActions } from './sessionActions';
 
 const SESSION = buildSession(buildProfile());
 const OTHER_SESSION = buildSession(buildProfile({ id: '00000000-0000-4000-8000-000000000002' }));
+const DRAFT_KEY = [LOCAL_DOMAIN, 'supportDraft'];
 
 let backgroundLocation;
 let driverSync;
 let queryClient;
 let actions;
 
-// Each test starts with a tracked trip, a queued action and a booking whose outcome is unknown.
+// Each test starts with a tracked trip, a queued action, a draft and an unresolved booking.
 beforeEach(async () => {
   const ride = buildDriverRide({ state: 'picked_up' });
   const trip = buildTrip(ride);
@@ -31,6 +32,7 @@ beforeEach(async () => {
   await actions.startSession(SESSION);
   await driverSync.startTracking({ id: trip.id, vehicleId: VEHICLE.id }, {});
   await driverSync.actionQueue.addActions([{ id: 'action-1', rideId: ride.id, kind: 'drop_off' }]);
+  queryClient.setQueryData(DRAFT_KEY, 'I am running late');
   const timeOut = () => Promise.reject(new ApiError({ code: 'timeout' }));
   await expect(sendIdempotently('booking', {}, timeOut)).rejects.toThrow('timeout');
 });
@@ -65,6 +67,10 @@ describe.each([
 
   test('the queued driver actions', async () => {
     expect(await driverSync.actionQueue.hasPendingAction()).toBe(isKept);
+  });
+
+  test('the unsent message', () => {
+    expect(queryClient.getQueryData(DRAFT_KEY) !== undefined).toBe(isKept);
   });
 
   test('the pending idempotency key', async () => {
