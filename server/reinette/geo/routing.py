@@ -1,7 +1,7 @@
 """The routing table: distance, duration and line between any two points."""
 
 from collections.abc import Iterable
-from functools import lru_cache
+from functools import lru_cache, partial
 from itertools import groupby
 from typing import NamedTuple
 
@@ -20,6 +20,7 @@ MAX_DESTINATION_OFFSET_M = 500
 # a side street; beyond, for the main roads outside the area.
 ACCESS_SPEED_M_PER_S = 25 / 3.6
 REMOTE_SPEED_M_PER_S = 50 / 3.6
+POINT_CACHE_SIZE = 4096
 LEG_CACHE_SIZE = 30_000
 
 
@@ -47,8 +48,12 @@ class RoutingTable:
     ) -> None:
         self._network = network
         self._boundaries = boundaries
-        self._remote_destinations = SpatialIndex(
+        remote_destinations = SpatialIndex(
             [item for item in destinations if not self.is_on_known_roads(item.point)]
+        )
+        # A vehicle's position is one end of many legs.
+        self._find_remote_destination = lru_cache(POINT_CACHE_SIZE)(
+            partial(remote_destinations.find_nearest, radius_m=DESTINATION_RADIUS_M)
         )
         self.get_leg = lru_cache(LEG_CACHE_SIZE)(self._calculate_leg)
 
@@ -77,11 +82,11 @@ class RoutingTable:
         if origin == destination:
             return []
         departures, arrivals = [], []
-        if remote := self._remote_destinations.find_nearest(destination, DESTINATION_RADIUS_M):
+        if remote := self._find_remote_destination(destination):
             junction, share = self._join_exit_leg(remote, origin)
             arrivals.append(build_exit_section(junction, destination, remote, share))
             destination = junction
-        remote = self._remote_destinations.find_nearest(origin, DESTINATION_RADIUS_M)
+        remote = self._find_remote_destination(origin)
         if remote and origin != destination:
             junction, share = self._join_exit_leg(remote, destination)
             departures.append(build_exit_section(origin, junction, remote, share))
