@@ -42,8 +42,14 @@ def create_database_if_missing(database_url: str, template_url: str | None = Non
 
 
 def drop_database(database_url: str) -> None:
-    statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
     with connect_to_server(database_url) as connection:
+        # WITH (FORCE) would need superuser rights whenever an autovacuum worker is connected.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [make_url(database_url).database],
+        )
+        statement = sql.SQL("DROP DATABASE IF EXISTS {}")
         connection.execute(statement.format(get_database_identifier(database_url)))
 
 
