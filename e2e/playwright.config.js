@@ -16,6 +16,8 @@ function findChromium() {
 
 export default defineConfig({
   fullyParallel: true,
+  // The report lists a test that passes only on a retry as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 240_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

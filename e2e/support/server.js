@@ -56,7 +56,10 @@ export async function startServer({ hasDemoData }) {
   await Promise.race([
     expect(() => client.get('/health')).toPass({ intervals: [100], timeout: STARTUP_TIMEOUT_MS }),
     exit.then(([code]) => Promise.reject(new Error(`The server exited with code ${code}`))),
-  ]);
+  ]).catch((error) => {
+    serverProcess.kill('SIGINT');
+    throw error;
+  });
 
   /** Returns the profile of `token`, with the token and an API client. */
   async function loadUser(token) {
