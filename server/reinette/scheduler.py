@@ -4,7 +4,9 @@ Every worker runs every job, so a job must be idempotent. It either claims its r
 `FOR UPDATE SKIP LOCKED`, or locks and checks each one again (see `services/sweeps.py`).
 """
 
+import asyncio
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC
 
@@ -27,13 +29,24 @@ def list_jobs() -> list[Job]:
     return [job for module_jobs in collect_attributes(jobs, "JOBS") for job in module_jobs]
 
 
+async def run_job(job: Job, context: AppContext) -> None:
+    # Shutdown cancels running jobs. Their transactions roll back, so it is not an error to log.
+    with suppress(asyncio.CancelledError):
+        await job.run(context)
+
+
 def start_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )
     for job in list_jobs():
         scheduler.add_job(
-            job.run, "interval", [context], seconds=job.interval_s, max_instances=job.max_instances
+            run_job,
+            "interval",
+            [job, context],
+            name=job.run.__name__,
+            seconds=job.interval_s,
+            max_instances=job.max_instances,
         )
     scheduler.start()
     return scheduler
