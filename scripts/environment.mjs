@@ -14,7 +14,7 @@ export const EXPO_ENVIRONMENT = {
 export function findPython() {
   const pythonPath = `${SERVER_DIRECTORY}/.venv/bin/python`;
   if (!existsSync(pythonPath)) {
-    throw new Error("The server's packages are missing. Run: poetry -C server install");
+    throw new Error("The server's packages are missing. Run: (cd server && poetry install)");
   }
   return pythonPath;
 }
